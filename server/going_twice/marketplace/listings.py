@@ -1,0 +1,52 @@
+"""A marketplace watchlist, independent of the protocol that delivered it."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+
+
+class ListingType(StrEnum):
+    AUCTION = "auction"
+    FIXED = "fixed"
+    AUCTION_WITH_BUY_NOW = "auction_with_buy_now"
+
+
+class BidStatus(StrEnum):
+    WINNING = "winning"
+    OUTBID = "outbid"
+
+
+@dataclass(slots=True)
+class Price:
+    amount: Decimal
+    currency: str
+
+
+@dataclass(slots=True)
+class WatchlistEntry:
+    listing_id: str
+    # For example "Grade: 9, Year: 1986"; empty for a listing without variations.
+    variation: str
+    title: str
+    listing_type: ListingType
+    listing_url: str
+    image_url: str | None
+    large_image_url: str | None
+    # None when absent or implausible.
+    price: Price | None
+    # In the currency of `price`; None when unknown.
+    shipping_cost: Decimal | None
+    bid_count: int
+    # None for a fixed-price listing, and for an auction whose end time is absent or implausible.
+    end_time: datetime | None
+    has_ended: bool
+
+
+@dataclass(slots=True)
+class WatchlistPage:
+    entries: list[WatchlistEntry]
+    # Keyed by listing id; None when the page was requested without the bid list.
+    bid_statuses: dict[str, BidStatus] | None
+    total_page_count: int
+    total_entry_count: int
