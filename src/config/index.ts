@@ -1,0 +1,11 @@
+export {
+  colors,
+  fonts,
+  radii,
+  sizes,
+  spacing,
+  textStyles,
+  tones,
+  type TextVariant,
+  type Tone,
+} from './theme';

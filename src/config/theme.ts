@@ -1,0 +1,91 @@
+import type { TextStyle } from 'react-native';
+
+export const colors = {
+  background: '#111113',
+  card: '#1C1C1E',
+  raised: '#2C2C2E',
+  divider: '#2A2A2D',
+  fieldBorder: '#7C7C82',
+  scrim: 'rgba(0, 0, 0, 0.4)',
+  text: '#FFFFFF',
+  secondaryText: '#A3A9B5',
+  brand: '#1B4F72',
+  accentFill: '#1B6CA8',
+  accent: '#74BDF0',
+  accentTint: '#172E40',
+  warning: '#F4B942',
+  warningTint: '#3A2F17',
+  danger: '#FF7A72',
+  dangerTint: '#40211F',
+  success: '#4CD97B',
+  successTint: '#173323',
+} as const;
+
+/** A foreground colour with the tint that stands behind it. */
+export const tones = {
+  neutral: { foreground: colors.text, background: colors.raised },
+  muted: { foreground: colors.secondaryText, background: colors.raised },
+  accent: { foreground: colors.accent, background: colors.accentTint },
+  warning: { foreground: colors.warning, background: colors.warningTint },
+  danger: { foreground: colors.danger, background: colors.dangerTint },
+  success: { foreground: colors.success, background: colors.successTint },
+} as const;
+
+export type Tone = keyof typeof tones;
+
+export const spacing = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+  xxxl: 48,
+  gutter: 16,
+} as const;
+
+export const radii = { field: 12, control: 14, card: 16, pill: 999 } as const;
+
+export const sizes = { touchTarget: 44, field: 48, button: 52 } as const;
+
+export const fonts = {
+  regular: 'Inter-Regular',
+  medium: 'Inter-Medium',
+  semiBold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
+} as const;
+
+export const textStyles = {
+  screenTitle: {
+    fontFamily: fonts.bold,
+    fontSize: 28,
+    lineHeight: 34,
+    letterSpacing: -0.5,
+  },
+  keyFigure: {
+    fontFamily: fonts.bold,
+    fontSize: 26,
+    lineHeight: 32,
+    fontVariant: ['tabular-nums'],
+  },
+  heading: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26 },
+  price: {
+    fontFamily: fonts.bold,
+    fontSize: 17,
+    lineHeight: 22,
+    fontVariant: ['tabular-nums'],
+  },
+  body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
+  label: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 20 },
+  rowTitle: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 19 },
+  caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
+  overline: {
+    fontFamily: fonts.medium,
+    fontSize: 12,
+    lineHeight: 16,
+    letterSpacing: 0.4,
+    textTransform: 'uppercase',
+  },
+} satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof textStyles;

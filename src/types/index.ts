@@ -1,0 +1,14 @@
+export type {
+  Account,
+  AlertKind,
+  AlertPrefs,
+  AlertPrefsChanges,
+  AlertStatus,
+  ApiSchemas,
+  FeedbackCategory,
+  ItemChanges,
+  MarketplaceLink,
+  ScheduledAlert,
+  WatchItem,
+} from './api';
+export type { RegionalSettings } from './regionalSettings';
