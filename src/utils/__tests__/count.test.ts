@@ -1,0 +1,11 @@
+import { formatCount } from '../count';
+
+describe('formatCount', () => {
+  it.each([
+    [0, '0 bids'],
+    [1, '1 bid'],
+    [31, '31 bids'],
+  ])('formats %d as %s', (count, expected) => {
+    expect(formatCount(count, 'bid')).toBe(expected);
+  });
+});

@@ -1,0 +1,52 @@
+export { formatCount } from './count';
+export {
+  formatCountdown,
+  formatSpokenCountdown,
+  getUrgencyTone,
+} from './countdown';
+export {
+  formatDay,
+  formatDayAndTime,
+  formatSyncTime,
+  formatTime,
+  formatTimeOfDay,
+} from './dates';
+export { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './durations';
+export { getDateFormatter, getNumberFormatter } from './formatters';
+export { groupIntoSections, type ListSection } from './listSections';
+export {
+  addAmounts,
+  convertToAmount,
+  convertToCents,
+  formatMoney,
+  formatShortMoney,
+} from './money';
+export {
+  MAX_OFFSET_COUNT,
+  formatOffset,
+  formatShortOffset,
+  parseOffset,
+  sortOffsets,
+  toggleOffset,
+  type OffsetResult,
+  type OffsetUnit,
+} from './offsets';
+export { searchItems } from './search';
+export {
+  formatTargetInput,
+  getTargetDifferenceCents,
+  parseTargetPrice,
+  type TargetPriceResult,
+} from './targetPrice';
+export {
+  getDecimalSeparator,
+  normalizeNumberText,
+  parseTypedNumber,
+  type TypedNumber,
+} from './typedNumber';
+export {
+  buildWatchlistSections,
+  countItemsEndingSoon,
+  type WatchlistCriteria,
+  type WatchlistFilter,
+} from './watchlistSections';
