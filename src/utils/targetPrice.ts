@@ -11,7 +11,7 @@ const TARGET_PRICE_LIMIT = 1_000_000;
 const MAX_DECIMAL_COUNT = 2;
 
 const CURRENCY_MARKER =
-  'usd|cad|aud|eur|gbp|chf|jpy|pln|zł|[€£¥円]|(?:us|ca?|au?)? ?\\$(?: ?(?:us|ca|au))?';
+  'usd|cad|aud|eur|gbp|chf|jpy|pln|zł|(?:us|ca?|au?|jp)? ?[$€£¥円](?: ?(?:us|ca|au|gb))?';
 const SURROUNDING_CURRENCY_MARKERS = new RegExp(
   `^(?:${CURRENCY_MARKER}) *| *(?:${CURRENCY_MARKER})$`,
   'gi',
