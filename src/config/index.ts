@@ -1,7 +1,10 @@
 export {
   colors,
+  durationsMs,
   fonts,
+  opacities,
   radii,
+  shadows,
   sizes,
   spacing,
   textStyles,

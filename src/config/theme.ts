@@ -5,6 +5,7 @@ export const colors = {
   card: '#1C1C1E',
   raised: '#2C2C2E',
   divider: '#2A2A2D',
+  outline: '#48484C',
   fieldBorder: '#7C7C82',
   scrim: 'rgba(0, 0, 0, 0.4)',
   text: '#FFFFFF',
@@ -42,11 +43,18 @@ export const spacing = {
   xxl: 32,
   xxxl: 48,
   gutter: 16,
+  cardInset: 14,
 } as const;
 
 export const radii = { field: 12, control: 14, card: 16, pill: 999 } as const;
 
 export const sizes = { touchTarget: 44, field: 48, button: 52 } as const;
+
+export const opacities = { pressed: 0.65, disabled: 0.4 } as const;
+
+export const shadows = { floating: '0 8px 24px rgba(0, 0, 0, 0.5)' } as const;
+
+export const durationsMs = { short: 160, medium: 240 } as const;
 
 export const fonts = {
   regular: 'Inter-Regular',
@@ -56,6 +64,12 @@ export const fonts = {
 } as const;
 
 export const textStyles = {
+  display: {
+    fontFamily: fonts.bold,
+    fontSize: 32,
+    lineHeight: 38,
+    letterSpacing: -0.7,
+  },
   screenTitle: {
     fontFamily: fonts.bold,
     fontSize: 28,
@@ -75,9 +89,19 @@ export const textStyles = {
     lineHeight: 22,
     fontVariant: ['tabular-nums'],
   },
+  button: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
   label: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 20 },
+  strongLabel: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 20 },
   rowTitle: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 19 },
+  footnote: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  chip: {
+    fontFamily: fonts.semiBold,
+    fontSize: 13,
+    lineHeight: 18,
+    fontVariant: ['tabular-nums'],
+  },
+  pill: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
   overline: {
     fontFamily: fonts.medium,

@@ -11,4 +11,10 @@ export type {
   ScheduledAlert,
   WatchItem,
 } from './api';
+export type {
+  RootStackParamList,
+  RootStackScreenProps,
+  TabParamList,
+  TabScreenProps,
+} from './navigation';
 export type { RegionalSettings } from './regionalSettings';

@@ -1,0 +1,73 @@
+import X from 'lucide-react-native/icons/x';
+import type { PropsWithChildren } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, durationsMs, radii, shadows, spacing } from '../../config';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { ModalOverlay } from './ModalOverlay';
+
+interface SheetProps extends PropsWithChildren {
+  isVisible: boolean;
+  title: string;
+  onClose: () => void;
+}
+
+export function Sheet({ isVisible, title, onClose, children }: SheetProps) {
+  const insets = useSafeAreaInsets();
+  return (
+    <ModalOverlay
+      isVisible={isVisible}
+      label={title}
+      onClose={onClose}
+      style={styles.overlay}
+    >
+      <Animated.View
+        entering={FadeInDown.duration(durationsMs.medium)}
+        style={[styles.sheet, { paddingBottom: insets.bottom }]}
+      >
+        <View style={styles.handle} />
+        <View style={styles.header}>
+          <AppText role="heading" variant="heading" style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon={X} label="Close" onPress={onClose} />
+        </View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </ModalOverlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.gutter,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.sm },
+});

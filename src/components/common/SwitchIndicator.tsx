@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from 'react-native-reanimated';
+import { colors, durationsMs, radii } from '../../config';
+
+const THUMB_SIZE = 26;
+const THUMB_TRAVEL = 20;
+const TRACK_PADDING = 2;
+
+interface SwitchIndicatorProps {
+  isOn: boolean;
+}
+
+export function SwitchIndicator({ isOn }: SwitchIndicatorProps) {
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      {
+        translateX: withTiming(isOn ? THUMB_TRAVEL : 0, {
+          duration: durationsMs.short,
+        }),
+      },
+    ],
+  }));
+  return (
+    <View style={[styles.track, isOn && styles.activeTrack]}>
+      <Animated.View style={[styles.thumb, thumbStyle]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    width: THUMB_SIZE + THUMB_TRAVEL + 2 * TRACK_PADDING,
+    padding: TRACK_PADDING,
+    borderRadius: radii.pill,
+    backgroundColor: colors.outline,
+  },
+  activeTrack: { backgroundColor: colors.accentFill },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radii.pill,
+    backgroundColor: colors.text,
+  },
+});

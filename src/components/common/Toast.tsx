@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import {
+  colors,
+  durationsMs,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../../config';
+import { AppText } from './AppText';
+import { TextButton } from './TextButton';
+import type { LabeledAction } from './types';
+
+interface ToastProps {
+  message: string;
+  action?: LabeledAction;
+  onDismiss: () => void;
+}
+
+export function Toast({ message, action, onDismiss }: ToastProps) {
+  function handleActionPress() {
+    onDismiss();
+    action?.onPress();
+  }
+
+  return (
+    <Animated.View
+      entering={FadeInDown.duration(durationsMs.medium)}
+      style={styles.toast}
+    >
+      <View role="status" style={styles.message}>
+        <AppText variant="label">{message}</AppText>
+      </View>
+      {action && (
+        <TextButton label={action.label} onPress={handleActionPress} />
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    bottom: spacing.lg,
+    minHeight: sizes.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.raised,
+    boxShadow: shadows.floating,
+  },
+  message: { flex: 1, paddingVertical: spacing.md },
+});

@@ -1,0 +1,6 @@
+export {
+  ToastProvider,
+  useCurrentToast,
+  useToast,
+  type ToastContent,
+} from './ToastContext';
