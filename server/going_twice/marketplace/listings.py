@@ -28,8 +28,10 @@ class WatchlistEntry:
     listing_id: str
     # For example "Grade: 9, Year: 1986"; empty for a listing without variations.
     variation: str
+    # Empty when absent.
     title: str
-    listing_type: ListingType
+    # None when absent or unknown.
+    listing_type: ListingType | None
     listing_url: str
     image_url: str | None
     large_image_url: str | None
@@ -43,10 +45,21 @@ class WatchlistEntry:
     has_ended: bool
 
 
+@dataclass(frozen=True, slots=True)
+class PageRequest:
+    """One call returns the same page of the watchlist and of the bid list."""
+
+    page_number: int
+    includes_watchlist: bool = True
+    includes_bid_list: bool = True
+
+
 @dataclass(slots=True)
 class WatchlistPage:
     entries: list[WatchlistEntry]
-    # Keyed by listing id; None when the page was requested without the bid list.
-    bid_statuses: dict[str, BidStatus] | None
-    total_page_count: int
-    total_entry_count: int
+    # Keyed by listing id.
+    bid_statuses: dict[str, BidStatus]
+    watchlist_page_count: int
+    bid_list_page_count: int
+    # Over all pages; None when the response does not report it.
+    total_entry_count: int | None

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID, uuid4
 
@@ -26,11 +26,14 @@ class MarketplaceLink(SQLModel, table=True):
     access_token_expires_at: datetime = Field(sa_type=TIMESTAMP)
     status: LinkStatus = Field(default=LinkStatus.ACTIVE, sa_type=create_enum_type(LinkStatus))
 
+    # When the latest successful fetch started, so no price that it stored is older.
     last_sync_at: datetime | None = Field(default=None, sa_type=TIMESTAMP)
     last_sync_error: str | None = None
     last_sync_requested_at: datetime | None = Field(default=None, sa_type=TIMESTAMP)
-    next_sync_at: datetime = Field(sa_type=TIMESTAMP, index=True)
+    last_sync_failed_at: datetime | None = Field(default=None, sa_type=TIMESTAMP)
     sync_failure_count: int = 0
+    # The number of calls that one fetch of this watchlist takes.
+    page_count: int = 1
     sync_lease_id: UUID | None = None
     sync_lease_expires_at: datetime | None = Field(default=None, sa_type=TIMESTAMP)
 
@@ -54,3 +57,18 @@ class TokenRevocation(SQLModel, table=True):
     refresh_token_encrypted: str
     next_attempt_at: datetime = Field(sa_type=TIMESTAMP, index=True)
     expires_at: datetime = Field(sa_type=TIMESTAMP)
+
+
+class CallQuota(SQLModel, table=True):
+    """The use of the marketplace's call limit, which all users share, on one quota day."""
+
+    __tablename__ = "call_quotas"
+
+    resets_at: datetime = Field(sa_type=TIMESTAMP, primary_key=True)
+    call_count: int = 0
+    paused_until: datetime | None = Field(default=None, sa_type=TIMESTAMP)
+
+    # The worker's latest plan for the remaining calls; the intervals are null before its first.
+    reserved_call_count: int = 0
+    routine_interval: timedelta | None = None
+    refresh_interval: timedelta | None = None

@@ -5,6 +5,8 @@ from pydantic import Field
 from going_twice.marketplace.models import LinkStatus
 from going_twice.schemas import RequestModel, ResponseModel
 
+PRINTABLE_ASCII_PATTERN = r"^[ -~]+$"
+
 
 class AuthorizationResponse(ResponseModel):
     authorization_url: str
@@ -12,8 +14,8 @@ class AuthorizationResponse(ResponseModel):
 
 
 class LinkRequest(RequestModel):
-    code: str = Field(min_length=1, max_length=1024)
-    state: str = Field(min_length=1, max_length=128)
+    code: str = Field(max_length=1024, pattern=PRINTABLE_ASCII_PATTERN)
+    state: str = Field(max_length=128, pattern=PRINTABLE_ASCII_PATTERN)
 
 
 class MarketplaceLinkResponse(ResponseModel):
@@ -21,3 +23,7 @@ class MarketplaceLinkResponse(ResponseModel):
     username: str
     last_sync_at: datetime | None
     last_sync_error: str | None
+
+
+class ChallengeResponse(ResponseModel):
+    challenge_response: str

@@ -3,7 +3,7 @@ from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlmodel import CheckConstraint, Field, SQLModel, UniqueConstraint
+from sqlmodel import CheckConstraint, Field, Index, SQLModel, UniqueConstraint
 
 from going_twice.columns import INTEGER_ARRAY, JSON_OBJECT, MONEY, TIMESTAMP, create_enum_type
 from going_twice.marketplace.listings import BidStatus, ListingType
@@ -20,6 +20,7 @@ class WatchItem(SQLModel, table=True):
     __table_args__ = (
         UniqueConstraint("user_id", "listing_id", "variation"),
         CheckConstraint("target_price > 0 AND target_price < 1000000", name="target_price_range"),
+        Index(None, "state", "end_time"),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
@@ -42,7 +43,7 @@ class WatchItem(SQLModel, table=True):
     end_time: datetime | None = Field(default=None, sa_type=TIMESTAMP)
     state: ItemState = Field(default=ItemState.ACTIVE, sa_type=create_enum_type(ItemState))
     # When the item ended or was removed; null while it is active.
-    deactivated_at: datetime | None = Field(default=None, sa_type=TIMESTAMP)
+    deactivated_at: datetime | None = Field(default=None, sa_type=TIMESTAMP, index=True)
     # Null while the link's latest sync (or, once ended, the final one) confirmed `current_price`.
     # Otherwise the time of the last sync that did. An unchanged sync therefore writes no item.
     price_last_seen_at: datetime | None = Field(default=None, sa_type=TIMESTAMP)
