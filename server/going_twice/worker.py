@@ -1,0 +1,56 @@
+"""The worker's scheduler. Its jobs claim rows in the database, so any number of workers can run."""
+
+import asyncio
+import logging
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import UTC
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from going_twice.accounts.cleanup import delete_expired_account_rows
+from going_twice.alerts.jobs import add_alert_jobs
+from going_twice.feedback.mailing import mail_due_feedback
+from going_twice.runtime import SHUTDOWN_TIMEOUT_SECONDS
+from going_twice.workflows.linking.jobs import add_linking_jobs
+from going_twice.workflows.services import Services
+from going_twice.workflows.sync.jobs import add_sync_jobs
+
+logger = logging.getLogger(__name__)
+
+
+def create_scheduler(services: Services) -> AsyncIOScheduler:
+    # By default APScheduler skips a run that a busy event loop delayed by more than a second.
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
+    session_factory, clock = services.session_factory, services.clock
+
+    add_alert_jobs(scheduler, session_factory, services.push_delivery, clock)
+    add_sync_jobs(scheduler, services)
+    add_linking_jobs(scheduler, services)
+    scheduler.add_job(
+        mail_due_feedback,
+        "interval",
+        seconds=2,
+        args=[services.settings, session_factory, services.mail_sender, clock],
+    )
+    scheduler.add_job(
+        delete_expired_account_rows, "interval", minutes=10, args=[session_factory, clock]
+    )
+    return scheduler
+
+
+@asynccontextmanager
+async def run_scheduler(scheduler: AsyncIOScheduler) -> AsyncIterator[None]:
+    """Run `scheduler`. On exit, running jobs get `SHUTDOWN_TIMEOUT_SECONDS` to finish."""
+    unrelated_tasks = asyncio.all_tasks()
+    scheduler.start()
+    logger.info("Worker started")
+    try:
+        yield
+    finally:
+        # `shutdown` cancels running coroutines, whose alerts would then wait for a lease to expire.
+        scheduler.pause()
+        if job_tasks := asyncio.all_tasks() - unrelated_tasks:
+            await asyncio.wait(job_tasks, timeout=SHUTDOWN_TIMEOUT_SECONDS)
+        scheduler.shutdown()
+        logger.info("Worker stopped")
