@@ -1,4 +1,5 @@
 export {
+  artworkColors,
   colors,
   durationsMs,
   fonts,

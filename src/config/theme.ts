@@ -34,6 +34,16 @@ export const tones = {
 
 export type Tone = keyof typeof tones;
 
+export const artworkColors = {
+  slabCase: '#46515A',
+  slabEdge: '#7D8891',
+  paper: '#F4F5F7',
+  ink: '#16181D',
+  blue: { light: '#3B82F6', dark: '#1E2A86' },
+  red: { light: '#EF4444', dark: '#7F1028' },
+  green: { light: '#12A673', dark: '#064E3B' },
+} as const;
+
 export const spacing = {
   xs: 4,
   sm: 8,

@@ -11,6 +11,7 @@ export type {
   ScheduledAlert,
   WatchItem,
 } from './api';
+export type { Confirmation, ConfirmedAction } from './confirmation';
 export type {
   RootStackParamList,
   RootStackScreenProps,

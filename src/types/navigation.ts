@@ -13,16 +13,18 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   Welcome: undefined;
-  SignUp: undefined;
+  SignUp: { email: string } | undefined;
   SignIn: { email: string } | undefined;
   ForgotPassword: { email: string };
   ResetCode: { email: string };
   NewPassword: { email: string; code: string };
+  AccountLoading: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ItemDetail: { itemId: string };
   RecentlyEnded: undefined;
   AlertHistory: undefined;
   ConnectMarketplace: undefined;
+  Account: undefined;
   Feedback: undefined;
   Privacy: undefined;
 };

@@ -1,9 +1,19 @@
+export { countCharacters } from './characters';
 export { formatCount } from './count';
 export {
   formatCountdown,
   formatSpokenCountdown,
   getUrgencyTone,
 } from './countdown';
+export {
+  MIN_PASSWORD_LENGTH,
+  RESET_CODE_LENGTH,
+  getEmailError,
+  getNewPasswordError,
+  getResetCodeError,
+  normalizeEmail,
+  normalizeResetCode,
+} from './credentials';
 export {
   formatDay,
   formatDayAndTime,
@@ -12,6 +22,12 @@ export {
   formatTimeOfDay,
 } from './dates';
 export { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './durations';
+export {
+  MAX_FEEDBACK_LENGTH,
+  countFeedbackCharacters,
+  getFeedbackMessageError,
+  getScreenshotError,
+} from './feedback';
 export { getDateFormatter, getNumberFormatter } from './formatters';
 export { groupIntoSections, type ListSection } from './listSections';
 export {

@@ -5,6 +5,7 @@ import {
   View,
 } from 'react-native';
 import { colors, shadows, spacing } from '../../config';
+import type { Confirmation } from '../../types';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -15,18 +16,13 @@ import type { IconComponent } from './types';
 
 const MIN_BUTTON_WIDTH = 112;
 
-interface ConfirmationDialogProps {
-  isVisible: boolean;
+interface ConfirmationDialogProps extends Confirmation {
   icon: IconComponent;
   title: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
-  isLoading?: boolean;
-  error?: string;
-  onConfirm: () => void;
-  onCancel: () => void;
 }
 
 export function ConfirmationDialog({

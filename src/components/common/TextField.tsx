@@ -9,6 +9,7 @@ export interface TextFieldProps extends TextInputProps {
   label: string;
   /** Keeps the label for screen readers only. */
   isLabelHidden?: boolean;
+  labelAccessory?: ReactNode;
   /** Shown under the field while there is no error. */
   hint?: string;
   error?: string;
@@ -19,6 +20,7 @@ export interface TextFieldProps extends TextInputProps {
 export function TextField({
   label,
   isLabelHidden = false,
+  labelAccessory,
   hint,
   error,
   leading,
@@ -32,9 +34,12 @@ export function TextField({
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
-        <AppText aria-hidden variant="rowTitle">
-          {label}
-        </AppText>
+        <View style={styles.labelRow}>
+          <AppText aria-hidden variant="rowTitle">
+            {label}
+          </AppText>
+          {labelAccessory}
+        </View>
       )}
       <View
         style={[
@@ -76,6 +81,12 @@ export function TextField({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   frame: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,6 +10,8 @@ export { ConfirmationDialog } from './ConfirmationDialog';
 export { EmptyState } from './EmptyState';
 export { ErrorMessage } from './ErrorMessage';
 export { ErrorState } from './ErrorState';
+export { FactList, type Fact } from './FactList';
+export { GlowBackdrop } from './GlowBackdrop';
 export { HaloIcon } from './HaloIcon';
 export { IconBadge } from './IconBadge';
 export { IconButton } from './IconButton';

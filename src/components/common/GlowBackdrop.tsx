@@ -1,0 +1,32 @@
+import { useId } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
+import { colors } from '../../config';
+
+export function GlowBackdrop() {
+  const gradientId = useId();
+  return (
+    <Svg
+      aria-hidden
+      width="100%"
+      height="100%"
+      viewBox="0 0 100 200"
+      preserveAspectRatio="none"
+      style={StyleSheet.absoluteFill}
+    >
+      <Defs>
+        <RadialGradient
+          id={gradientId}
+          cx={50}
+          cy={30}
+          r={85}
+          gradientUnits="userSpaceOnUse"
+        >
+          <Stop offset="0" stopColor={colors.brand} stopOpacity={0.7} />
+          <Stop offset="1" stopColor={colors.brand} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <Rect width={100} height={200} fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+}
