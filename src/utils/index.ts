@@ -22,6 +22,7 @@ export {
   formatTimeOfDay,
 } from './dates';
 export { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './durations';
+export { getEndedTimeMs } from './endedItems';
 export {
   MAX_FEEDBACK_LENGTH,
   countFeedbackCharacters,
@@ -48,9 +49,13 @@ export {
   type OffsetUnit,
 } from './offsets';
 export { searchItems } from './search';
+export { describeShipping, type ShippingSummary } from './shipping';
+export {
+  describeTargetComparison,
+  type TargetComparison,
+} from './targetComparison';
 export {
   formatTargetInput,
-  getTargetDifferenceCents,
   parseTargetPrice,
   type TargetPriceResult,
 } from './targetPrice';

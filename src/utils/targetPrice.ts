@@ -1,6 +1,4 @@
-import type { WatchItem } from '../types';
 import { getNumberFormatter } from './formatters';
-import { convertToCents } from './money';
 import {
   getDecimalSeparator,
   normalizeNumberText,
@@ -65,17 +63,4 @@ export function parseTargetPrice(
     isValid: true,
     targetPrice: amount.value.toFixed(MAX_DECIMAL_COUNT),
   };
-}
-
-/** The price minus the target. Null without a target, or with a target in another currency. */
-export function getTargetDifferenceCents(
-  item: Pick<
-    WatchItem,
-    'currentPrice' | 'currency' | 'targetPrice' | 'targetCurrency'
-  >,
-): number | null {
-  if (item.targetPrice === null || item.targetCurrency !== item.currency) {
-    return null;
-  }
-  return convertToCents(item.currentPrice) - convertToCents(item.targetPrice);
 }

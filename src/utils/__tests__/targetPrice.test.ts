@@ -1,10 +1,6 @@
 import fc from 'fast-check';
 import { convertToAmount, formatMoney } from '../money';
-import {
-  formatTargetInput,
-  getTargetDifferenceCents,
-  parseTargetPrice,
-} from '../targetPrice';
+import { formatTargetInput, parseTargetPrice } from '../targetPrice';
 
 const LOCALES = ['en-US', 'en-CA', 'en-IN', 'de-DE', 'de-CH', 'fr-FR', 'ja-JP'];
 const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 300 };
@@ -137,26 +133,4 @@ describe('parseTargetPrice', () => {
       PROPERTY_OPTIONS,
     );
   });
-});
-
-describe('getTargetDifferenceCents', () => {
-  it.each([
-    ['50.00', 'USD', -990],
-    ['40.10', 'USD', 0],
-    ['40.09', 'USD', 1],
-    ['50.00', 'CAD', null],
-    [null, null, null],
-  ])(
-    'compares 40.10 USD with the target %s %s as %s',
-    (targetPrice, targetCurrency, expected) => {
-      const item = {
-        currentPrice: '40.10',
-        currency: 'USD',
-        targetPrice,
-        targetCurrency,
-      };
-
-      expect(getTargetDifferenceCents(item)).toBe(expected);
-    },
-  );
 });

@@ -1,0 +1,13 @@
+export { AlertHistoryRow } from './AlertHistoryRow';
+export { AlertStatusBanner } from './AlertStatusBanner';
+export { DefaultOffsetsSection } from './DefaultOffsetsSection';
+export { ExactAlarmBanner } from './ExactAlarmBanner';
+export { GeneralPrefsSection } from './GeneralPrefsSection';
+export { GroupingSection } from './GroupingSection';
+export { LockScreenSection } from './LockScreenSection';
+export { OffsetChips } from './OffsetChips';
+export { OffsetSheet } from './OffsetSheet';
+export { PermissionSheet } from './PermissionSheet';
+export { QuietHoursFields } from './QuietHoursFields';
+export { QuietHoursSection } from './QuietHoursSection';
+export type { PrefsSectionProps } from './types';

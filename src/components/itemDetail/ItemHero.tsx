@@ -1,0 +1,52 @@
+import Gavel from 'lucide-react-native/icons/gavel';
+import Tag from 'lucide-react-native/icons/tag';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../../config';
+import type { WatchItem } from '../../types';
+import { StatusPill } from '../common';
+import { ListingImage } from '../watchlist';
+
+const LISTING_TYPE_PILLS = {
+  auction: { icon: Gavel, label: 'Auction' },
+  auction_with_buy_now: { icon: Gavel, label: 'Auction with Buy It Now' },
+  fixed: { icon: Tag, label: 'Fixed price' },
+};
+
+interface ItemHeroProps {
+  item: WatchItem;
+  /** Excludes the status bar, under which the backdrop extends. */
+  height: number;
+}
+
+export function ItemHero({ item, height }: ItemHeroProps) {
+  const insets = useSafeAreaInsets();
+  const imageStyle = {
+    height: insets.top + height,
+    paddingTop: Math.max(insets.top, spacing.md),
+    paddingBottom: spacing.md,
+  };
+
+  return (
+    <View>
+      <ListingImage
+        url={item.largeImageUrl ?? item.imageUrl}
+        variant="hero"
+        style={imageStyle}
+      />
+      <View style={styles.listingType}>
+        <StatusPill {...LISTING_TYPE_PILLS[item.listingType]} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  listingType: {
+    position: 'absolute',
+    start: spacing.gutter,
+    end: spacing.gutter,
+    bottom: spacing.md,
+    alignItems: 'flex-start',
+  },
+});

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../config';
+import { useDateFormats } from '../../hooks/watchlist';
+import type { WatchItem } from '../../types';
+import { formatMoney } from '../../utils';
+import { AppText, Card } from '../common';
+import { BidStatusPill, TargetBadge } from '../watchlist';
+import { CountdownFigure } from './CountdownFigure';
+import { KeyFigure } from './KeyFigure';
+
+interface KeyFiguresCardProps {
+  item: WatchItem;
+  locale: string;
+}
+
+function getPriceLabel(item: WatchItem): string {
+  if (item.priceLastSeenAt !== null) {
+    return 'Last seen';
+  }
+  if (item.state !== 'active') {
+    return 'Final price';
+  }
+  if (item.listingType === 'fixed') {
+    return 'Price';
+  }
+  return item.bidCount === 0 ? 'Starting bid' : 'Current bid';
+}
+
+export function KeyFiguresCard({ item, locale }: KeyFiguresCardProps) {
+  const { formatTimeInSentence } = useDateFormats();
+  const isActive = item.state === 'active';
+  const bidStatus = isActive ? item.bidStatus : null;
+
+  return (
+    <Card isPadded style={styles.card}>
+      <View style={[styles.row, styles.figures]}>
+        <KeyFigure
+          label={getPriceLabel(item)}
+          value={formatMoney(item.currentPrice, item.currency, locale)}
+          tone="accent"
+        />
+        {isActive && item.endTime !== null && (
+          <CountdownFigure endTime={item.endTime} />
+        )}
+        {!isActive && (
+          <KeyFigure label="Status" value="Ended" tone="muted" isTrailing />
+        )}
+      </View>
+      {(bidStatus !== null || item.targetPrice !== null) && (
+        <View style={styles.row}>
+          <BidStatusPill bidStatus={bidStatus} />
+          <TargetBadge item={item} locale={locale} />
+        </View>
+      )}
+      {item.priceLastSeenAt !== null && (
+        <AppText variant="caption" tone="muted">
+          {`eBay hasn’t confirmed this price since ${formatTimeInSentence(Date.parse(item.priceLastSeenAt))}`}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  figures: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,14 @@
+export { CountdownFigure } from './CountdownFigure';
+export { ItemDetailSkeleton } from './ItemDetailSkeleton';
+export { ItemHero } from './ItemHero';
+export { ItemPlaceholder } from './ItemPlaceholder';
+export { ItemReminders } from './ItemReminders';
+export { ItemScrollView } from './ItemScrollView';
+export { ItemSettingsSection } from './ItemSettingsSection';
+export { ItemTiles } from './ItemTiles';
+export { ItemTitle } from './ItemTitle';
+export { KeyFigure } from './KeyFigure';
+export { KeyFiguresCard } from './KeyFiguresCard';
+export { OpenListingBar } from './OpenListingBar';
+export { TargetPriceRow } from './TargetPriceRow';
+export { TargetPriceSheet } from './TargetPriceSheet';

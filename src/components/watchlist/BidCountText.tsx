@@ -1,0 +1,17 @@
+import type { WatchItem } from '../../types';
+import { formatCount } from '../../utils';
+import { AppText } from '../common';
+
+interface BidCountTextProps {
+  item: WatchItem;
+}
+
+export function BidCountText({ item }: BidCountTextProps) {
+  return (
+    <AppText variant="caption" tone="muted">
+      {item.listingType === 'fixed'
+        ? 'Fixed price'
+        : formatCount(item.bidCount, 'bid')}
+    </AppText>
+  );
+}

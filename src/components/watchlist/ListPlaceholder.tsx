@@ -1,0 +1,37 @@
+import type { PropsWithChildren } from 'react';
+import { useRefresh } from '../../hooks/watchlist';
+import { ErrorState } from '../common';
+import { ListSkeleton } from './ListSkeleton';
+
+interface ListPlaceholderProps extends PropsWithChildren {
+  query: { data: unknown; isError: boolean; refetch: () => Promise<void> };
+  /** The object of "Loading …" and "Couldn’t load …". */
+  subject: string;
+  skeletonImageSize?: number;
+}
+
+/** A skeleton or an error until `query` has data, and then `children`, the empty state. */
+export function ListPlaceholder({
+  query,
+  subject,
+  skeletonImageSize,
+  children,
+}: ListPlaceholderProps) {
+  const { isRefreshing, refreshData } = useRefresh(query.refetch);
+
+  if (query.data !== undefined) {
+    return children;
+  }
+  if (query.isError) {
+    return (
+      <ErrorState
+        title={`Couldn’t load ${subject}`}
+        isRetrying={isRefreshing}
+        onRetry={refreshData}
+      />
+    );
+  }
+  return (
+    <ListSkeleton label={`Loading ${subject}`} imageSize={skeletonImageSize} />
+  );
+}

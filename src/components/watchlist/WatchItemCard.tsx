@@ -1,0 +1,57 @@
+import Pin from 'lucide-react-native/icons/pin';
+import Tag from 'lucide-react-native/icons/tag';
+import { View } from 'react-native';
+import { colors } from '../../config';
+import type { WatchItem } from '../../types';
+import { formatMoney } from '../../utils';
+import { AppText, StatusPill } from '../common';
+import { BidCountText } from './BidCountText';
+import { BidStatusPill } from './BidStatusPill';
+import { CountdownPill } from './CountdownPill';
+import { ListingCard } from './ListingCard';
+import { TargetBadge } from './TargetBadge';
+
+interface WatchItemCardProps {
+  item: WatchItem;
+  locale: string;
+  isSelected: boolean;
+}
+
+export function WatchItemCard({
+  item,
+  locale,
+  isSelected,
+}: WatchItemCardProps) {
+  return (
+    <ListingCard
+      item={item}
+      hasCornerButton
+      isSelected={isSelected}
+      priceLine={
+        <>
+          <AppText variant="price" tone="accent">
+            {formatMoney(item.currentPrice, item.currency, locale)}
+          </AppText>
+          {item.endTime === null ? (
+            <StatusPill size="large" tone="muted" icon={Tag} label="Buy now" />
+          ) : (
+            <CountdownPill endTime={item.endTime} />
+          )}
+        </>
+      }
+    >
+      {item.pinned && (
+        <View role="img" aria-label="Pinned">
+          <Pin
+            size={12}
+            color={colors.secondaryText}
+            fill={colors.secondaryText}
+          />
+        </View>
+      )}
+      <BidCountText item={item} />
+      <BidStatusPill bidStatus={item.bidStatus} />
+      <TargetBadge item={item} locale={locale} />
+    </ListingCard>
+  );
+}

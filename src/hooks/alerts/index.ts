@@ -1,0 +1,3 @@
+export { useNextAlertTime } from './useNextAlertTime';
+export { usePermissionPrompt } from './usePermissionPrompt';
+export { useTestAlert } from './useTestAlert';

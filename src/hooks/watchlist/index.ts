@@ -1,0 +1,10 @@
+export { useAlertToggles } from './useAlertToggles';
+export { useCountdown } from './useCountdown';
+export { useDateFormats } from './useDateFormats';
+export { useHardwareBack } from './useHardwareBack';
+export { useItemSelection } from './useItemSelection';
+export { useOpenItem } from './useOpenItem';
+export { useOpenListing } from './useOpenListing';
+export { useRefresh } from './useRefresh';
+export { useWatchItem } from './useWatchItem';
+export { useWatchlistResults } from './useWatchlistResults';

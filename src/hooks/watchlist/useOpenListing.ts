@@ -1,0 +1,18 @@
+import { useServices, useToast } from '../../contexts';
+
+export function useOpenListing(): (listingUrl: string) => void {
+  const { linkHandler } = useServices().adapters;
+  const { showToast } = useToast();
+
+  function showError() {
+    showToast({ message: 'This listing cannot be opened.' });
+  }
+
+  return listingUrl => {
+    if (listingUrl === '') {
+      showError();
+    } else {
+      linkHandler.openExternalUrl(listingUrl).catch(showError);
+    }
+  };
+}

@@ -1,0 +1,71 @@
+import Bell from 'lucide-react-native/icons/bell';
+import { useMemo } from 'react';
+import { AlertHistoryRow } from '../components/alerts';
+import {
+  EmptyState,
+  OfflineBanner,
+  Screen,
+  ScreenHeader,
+} from '../components/common';
+import { ListPlaceholder, SectionedList } from '../components/watchlist';
+import { useAlerts, useConnectionStatus } from '../hooks/data';
+import { useDateFormats, useOpenItem, useRefresh } from '../hooks/watchlist';
+import type { RootStackScreenProps, ScheduledAlert } from '../types';
+import { groupIntoSections } from '../utils';
+
+function getAlertTimeMs(alert: ScheduledAlert): number {
+  return Date.parse(alert.sentAt ?? alert.fireAt);
+}
+
+export function AlertHistoryScreen({
+  navigation,
+}: RootStackScreenProps<'AlertHistory'>) {
+  const alerts = useAlerts(['sent', 'failed', 'dropped']);
+  const connection = useConnectionStatus();
+  const { formatDay, formatTime } = useDateFormats();
+  const { isRefreshing, refreshData } = useRefresh(alerts.refetch);
+  const openItem = useOpenItem();
+
+  const sections = useMemo(
+    () =>
+      groupIntoSections(alerts.data ?? [], alert =>
+        formatDay(getAlertTimeMs(alert)),
+      ),
+    [alerts.data, formatDay],
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<ScreenHeader title="Alert history" onBack={navigation.goBack} />}
+    >
+      <SectionedList
+        sections={sections}
+        renderRow={alert => (
+          <AlertHistoryRow
+            alert={alert}
+            timeText={formatTime(getAlertTimeMs(alert))}
+            onOpenItem={openItem}
+          />
+        )}
+        isRefreshing={isRefreshing}
+        onRefresh={refreshData}
+        header={<OfflineBanner {...connection} />}
+        placeholder={
+          <ListPlaceholder
+            query={alerts}
+            subject="your alert history"
+            skeletonImageSize={32}
+          >
+            <EmptyState
+              icon={Bell}
+              title="No alerts yet"
+              message="Alerts appear here once they are sent, along with any that failed or fell in quiet hours."
+              action={{ label: 'Back to alerts', onPress: navigation.goBack }}
+            />
+          </ListPlaceholder>
+        }
+      />
+    </Screen>
+  );
+}

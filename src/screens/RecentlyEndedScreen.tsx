@@ -1,0 +1,80 @@
+import Gavel from 'lucide-react-native/icons/gavel';
+import { useMemo } from 'react';
+import {
+  EmptyState,
+  OfflineBanner,
+  Screen,
+  ScreenHeader,
+} from '../components/common';
+import {
+  EndedItemRow,
+  ListPlaceholder,
+  SectionedList,
+} from '../components/watchlist';
+import {
+  useConnectionStatus,
+  useEndedItems,
+  useRegionalSettings,
+} from '../hooks/data';
+import { useDateFormats, useOpenItem, useRefresh } from '../hooks/watchlist';
+import type { RootStackScreenProps } from '../types';
+import { getEndedTimeMs, groupIntoSections } from '../utils';
+
+export function RecentlyEndedScreen({
+  navigation,
+}: RootStackScreenProps<'RecentlyEnded'>) {
+  const endedItems = useEndedItems();
+  const connection = useConnectionStatus();
+  const regionalSettings = useRegionalSettings();
+  const { formatDay } = useDateFormats();
+  const { isRefreshing, refreshData } = useRefresh(endedItems.refetch);
+  const openItem = useOpenItem();
+
+  const sections = useMemo(
+    () =>
+      groupIntoSections(endedItems.data ?? [], item =>
+        formatDay(getEndedTimeMs(item)),
+      ),
+    [endedItems.data, formatDay],
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title="Recently ended"
+          subtitle="The last 7 days"
+          onBack={navigation.goBack}
+        />
+      }
+    >
+      <SectionedList
+        sections={sections}
+        renderRow={item => (
+          <EndedItemRow
+            item={item}
+            regionalSettings={regionalSettings}
+            onPress={openItem}
+          />
+        )}
+        isRefreshing={isRefreshing}
+        onRefresh={refreshData}
+        header={<OfflineBanner {...connection} />}
+        placeholder={
+          <ListPlaceholder query={endedItems} subject="ended items">
+            <EmptyState
+              icon={Gavel}
+              title="Nothing has ended lately"
+              message="When an item on your watchlist ends, its final price stays here for 7 days."
+              action={{
+                label: 'Back to watchlist',
+                onPress: navigation.goBack,
+              }}
+            />
+          </ListPlaceholder>
+        }
+      />
+    </Screen>
+  );
+}
