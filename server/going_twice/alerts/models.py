@@ -13,6 +13,7 @@ from going_twice.columns import (
 )
 
 DEFAULT_OFFSETS_MINUTES = (180, 15, 2)
+DEFAULT_MAX_LIVE_ACTIVITIES = 1
 
 
 class AlertKind(StrEnum):
@@ -54,7 +55,7 @@ class AlertPrefs(SQLModel, table=True):
     )
     quiet_start: time | None = None
     quiet_end: time | None = None
-    max_live_activities: int = 1
+    max_live_activities: int = DEFAULT_MAX_LIVE_ACTIVITIES
     alert_grouping_enabled: bool = True
     final_alert_limit_enabled: bool = False
     # Maps a field name to the ISO 8601 time of its latest edit, for last-write-wins.
@@ -82,7 +83,7 @@ class ScheduledAlert(SQLModel, table=True):
     # Schedule columns.
     # `fire_at` without the delay of quiet hours.
     nominal_fire_at: datetime = Field(sa_type=TIMESTAMP)
-    fire_at: datetime = Field(sa_type=TIMESTAMP)
+    fire_at: datetime = Field(sa_type=TIMESTAMP, index=True)
     # The latest change of the schedule columns, a cancellation included.
     scheduled_at: datetime = Field(sa_type=TIMESTAMP)
     is_silent: bool = False

@@ -38,7 +38,8 @@ class Device(SQLModel, table=True):
     live_activity_start_token: str | None = Field(default=None, unique=True)
     registered_at: datetime = Field(sa_type=TIMESTAMP)
     # When a worker next compares the phone's live activities with the selection; also its lease.
-    next_activity_check_at: datetime = Field(sa_type=TIMESTAMP)
+    # Null before the first check.
+    next_activity_check_at: datetime | None = Field(default=None, sa_type=TIMESTAMP)
 
 
 class LiveActivity(SQLModel, table=True):
@@ -52,7 +53,7 @@ class LiveActivity(SQLModel, table=True):
     created_at: datetime = Field(sa_type=TIMESTAMP)
     state: ActivityState = Field(sa_type=create_enum_type(ActivityState))
     # Null unless the activity is running and the phone has reported its update token.
-    push_token: str | None = None
+    push_token: str | None = Field(default=None, index=True)
     is_start_pushed: bool = False
     # The `content-state` of the latest update push; empty before the first.
     pushed_content: dict[str, str | float] = Field(default_factory=dict, sa_type=JSON_OBJECT)

@@ -45,7 +45,7 @@ def upgrade() -> None:
         sa.Column("offset_minutes", sa.Integer),
         sa.Column("status", sa.String(32), nullable=False),
         sa.Column("nominal_fire_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("fire_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("fire_at", sa.DateTime(timezone=True), nullable=False, index=True),
         sa.Column("scheduled_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("is_silent", sa.Boolean, nullable=False),
         sa.Column("thread_id", sa.String),
@@ -89,7 +89,7 @@ def upgrade() -> None:
         sa.Column("push_environment", sa.String(32), nullable=False),
         sa.Column("live_activity_start_token", sa.String, unique=True),
         sa.Column("registered_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("next_activity_check_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_activity_check_at", sa.DateTime(timezone=True)),
     )
     op.create_table(
         "live_activities",
@@ -102,7 +102,7 @@ def upgrade() -> None:
         sa.Column("watch_item_id", sa.Uuid, primary_key=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("state", sa.String(32), nullable=False),
-        sa.Column("push_token", sa.String),
+        sa.Column("push_token", sa.String, index=True),
         sa.Column("is_start_pushed", sa.Boolean, nullable=False),
         sa.Column("pushed_content", JSONB, nullable=False),
     )
