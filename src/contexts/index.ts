@@ -1,3 +1,4 @@
+export { ServicesProvider, useServices } from './ServicesContext';
 export {
   ToastProvider,
   useCurrentToast,

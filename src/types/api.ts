@@ -12,6 +12,8 @@ export type AlertPrefsChanges = Omit<
   'editedAt'
 >;
 export type ScheduledAlert = ApiSchemas['AlertResponse'];
+export type LocalScheduleEntry = ApiSchemas['LocalAlertResponse'];
+export type LiveActivity = ApiSchemas['LiveActivityResponse'];
 export type AlertKind = ApiSchemas['AlertKind'];
 export type AlertStatus = ApiSchemas['AlertStatus'];
 export type FeedbackCategory = ApiSchemas['FeedbackCategory'];

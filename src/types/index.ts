@@ -7,6 +7,8 @@ export type {
   ApiSchemas,
   FeedbackCategory,
   ItemChanges,
+  LiveActivity,
+  LocalScheduleEntry,
   MarketplaceLink,
   ScheduledAlert,
   WatchItem,

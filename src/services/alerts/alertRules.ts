@@ -1,0 +1,61 @@
+import type { ScheduledAlert, WatchItem } from '../../types';
+import { MINUTE_MS, SECOND_MS } from '../../utils';
+import type { EditedData } from '../edits';
+import type { Trigger } from './alertLedger';
+
+/** A trigger this close to its time is left alone: changing it could race with its firing. */
+const IMMINENT_TRIGGER_MS = 2 * SECOND_MS;
+const MAX_COUNTDOWN_AGE_MS = 2 * MINUTE_MS;
+
+type Alert = Pick<
+  ScheduledAlert,
+  'watchItemId' | 'kind' | 'offsetMinutes' | 'fireAt'
+>;
+
+export function isTriggerDue(trigger: Trigger): boolean {
+  return trigger.triggerTimeMs <= Date.now() + IMMINENT_TRIGGER_MS;
+}
+
+export function hasEnded(
+  { endTime }: Pick<WatchItem, 'endTime'>,
+  currentTimeMs: number,
+): boolean {
+  return endTime !== null && Date.parse(endTime) <= currentTimeMs;
+}
+
+/** Whether the user has turned `alert` off, which the server may not know yet. */
+export function isAlertDisabled(
+  alert: Alert,
+  { itemsById, prefs }: EditedData,
+): boolean {
+  if (alert.watchItemId === null) {
+    return false;
+  }
+  const item = itemsById.get(alert.watchItemId);
+  const offsetsMinutes = item && (item.offsetsMinutes ?? prefs?.offsetsMinutes);
+  const isOffsetRemoved =
+    alert.offsetMinutes !== null &&
+    offsetsMinutes?.includes(alert.offsetMinutes) === false;
+
+  return (
+    prefs?.enabled === false || item?.alertsEnabled === false || isOffsetRemoved
+  );
+}
+
+/** Whether an alert whose time has passed should still be displayed. */
+export function isAlertRelevant(
+  alert: Alert,
+  data: EditedData,
+  currentTimeMs: number,
+): boolean {
+  if (alert.watchItemId === null) {
+    return true;
+  }
+  const item = data.itemsById.get(alert.watchItemId);
+  const isItemActive = item !== undefined && !hasEnded(item, currentTimeMs);
+  const isExpired =
+    alert.kind === 'countdown' &&
+    currentTimeMs - Date.parse(alert.fireAt) > MAX_COUNTDOWN_AGE_MS;
+
+  return isItemActive && !isExpired && !isAlertDisabled(alert, data);
+}

@@ -1,0 +1,45 @@
+import { HOUR_MS, SECOND_MS } from '../../utils';
+import type { AlertContext } from './alertContext';
+import type { Trigger } from './alertLedger';
+import { isAlertRelevant } from './alertRules';
+
+/** How long the OS has to fire a trigger before the app displays the alert itself. */
+const GRACE_PERIOD_MS = 5 * SECOND_MS;
+// An auction can last 30 days, which overflows the delay of `setTimeout`.
+const MAX_CHECK_DELAY_MS = HOUR_MS;
+
+function getRemainingGraceMs(trigger: Trigger): number {
+  return trigger.triggerTimeMs + GRACE_PERIOD_MS - Date.now();
+}
+
+/** Returns the delay after which `settleDueTriggers` should run again. */
+export function getNextCheckDelayMs(triggers: Trigger[]): number {
+  const delaysMs = triggers.map(getRemainingGraceMs);
+  return Math.max(Math.min(...delaysMs, MAX_CHECK_DELAY_MS), SECOND_MS);
+}
+
+/**
+ * Settles each trigger whose grace period has passed. One that the OS no longer lists has fired,
+ * possibly with no event. One that it still lists is an inexact alarm or was lost to a force stop.
+ */
+export async function settleDueTriggers({
+  clock,
+  data,
+  ledger,
+  pushGateway,
+}: AlertContext): Promise<void> {
+  const dueTriggers = ledger
+    .getTriggers()
+    .filter(trigger => getRemainingGraceMs(trigger) <= 0);
+  const scheduledIds = await pushGateway.listScheduledAlertIds();
+
+  for (const trigger of dueTriggers) {
+    if (scheduledIds.includes(trigger.id)) {
+      await pushGateway.cancelScheduledAlerts([trigger.id]);
+      if (isAlertRelevant(trigger, data, clock.getCurrentTimeMs())) {
+        await pushGateway.displayAlert(trigger);
+      }
+    }
+    await ledger.recordShownAlert(trigger);
+  }
+}

@@ -1,0 +1,18 @@
+export type { AlertContext } from './alertContext';
+export {
+  createAlertLedger,
+  type AlertLedger,
+  type AlertOccurrence,
+  type Trigger,
+} from './alertLedger';
+export { createAlertPermissions } from './alertPermissions';
+export { createAlertReconciler, type AlertReconciler } from './alertReconciler';
+export {
+  hasEnded,
+  isAlertDisabled,
+  isAlertRelevant,
+  isTriggerDue,
+} from './alertRules';
+export { getNextCheckDelayMs, settleDueTriggers } from './dueTriggers';
+export { displayPublishedAlerts } from './publishedAlerts';
+export { createTriggerScheduler } from './triggerScheduler';

@@ -1,0 +1,46 @@
+import type { AlertEvent } from '../adapters';
+import type { Services } from '../composeServices';
+import { isAuthorizationLink, parseItemLink } from '../links';
+import { handleAlertDelivery } from './alertDelivery';
+
+/** Handles the events that can start the process, with or without a UI. */
+export function subscribeToDeviceEvents(services: Services): void {
+  const { adapters, marketplace, requestedItem, session, sessionState } =
+    services;
+
+  async function runIfSignedIn(task: () => Promise<void>): Promise<void> {
+    await session.restoreSession();
+    if (sessionState.isSignedIn()) {
+      await task().catch(services.reportError);
+    }
+  }
+
+  async function handleAlertEvent(event: AlertEvent): Promise<void> {
+    if (event.type === 'pressed') {
+      requestedItem.requestItem(event.watchItemId);
+    } else {
+      await handleAlertDelivery(services, event);
+    }
+  }
+
+  async function handleDeepLink(url: string): Promise<void> {
+    if (isAuthorizationLink(url)) {
+      await marketplace.completeAuthorization(url);
+    } else {
+      requestedItem.requestItem(parseItemLink(url));
+    }
+  }
+
+  adapters.pushGateway.subscribeToEvents(event =>
+    runIfSignedIn(() => handleAlertEvent(event)),
+  );
+  adapters.linkHandler.subscribeToDeepLinks(url =>
+    runIfSignedIn(() => handleDeepLink(url)),
+  );
+  adapters.liveActivityController.subscribeToState(() =>
+    runIfSignedIn(services.registerDevice),
+  );
+  adapters.backgroundScheduler.registerPeriodicTask(
+    services.refreshDeviceState,
+  );
+}

@@ -1,0 +1,3 @@
+export { handleAlertDelivery } from './alertDelivery';
+export { subscribeToAppLifecycle } from './appLifecycle';
+export { subscribeToDeviceEvents } from './deviceEvents';

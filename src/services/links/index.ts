@@ -1,0 +1,7 @@
+export {
+  buildItemLink,
+  isAuthorizationLink,
+  parseItemLink,
+  readQueryParameter,
+} from './deepLinks';
+export { createRequestedItem } from './requestedItem';

@@ -1,0 +1,2 @@
+export { fetchTopics } from './fetchTopics';
+export { createRefresher, type Refresher } from './refresher';

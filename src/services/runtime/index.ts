@@ -1,0 +1,11 @@
+export { coalesceCalls, createMutex, type Mutex } from './concurrency';
+export { createConnectionStore, type ConnectionStore } from './connectionStore';
+export {
+  createErrorReporter,
+  sanitizeError,
+  type ErrorReporter,
+} from './errorReporter';
+export { createForegroundStore, type ForegroundStore } from './foregroundStore';
+export { createServerClock, type ServerClock } from './serverClock';
+export { createBackoff, createTimer } from './timers';
+export { createUserNotices, type UserNotices } from './userNotices';

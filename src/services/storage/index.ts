@@ -1,0 +1,3 @@
+export { chunkedStorage } from './chunkedStorage';
+export { database } from './database';
+export { createPersistence, type Persistence } from './persistence';
