@@ -1,10 +1,12 @@
 """What the server needs from a marketplace, and how a call to it can fail."""
 
 from dataclasses import dataclass, field
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Protocol
 
 from going_twice.marketplace.listings import PageRequest, WatchlistPage
+
+TOKEN_EXPIRY_MARGIN = timedelta(minutes=5)
 
 
 class MarketplaceError(Exception):
@@ -31,6 +33,9 @@ class WatchlistTooLargeError(MarketplaceError):
 class Token:
     value: str = field(repr=False)
     expires_at: datetime
+
+    def is_expiring(self, current_time: datetime) -> bool:
+        return self.expires_at <= current_time + TOKEN_EXPIRY_MARGIN
 
 
 @dataclass(frozen=True)

@@ -1,9 +1,15 @@
 """A marketplace watchlist, independent of the protocol that delivered it."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
 from decimal import Decimal
 from enum import StrEnum
+
+# An auction can be extended, but this long after its end time it counts as ended.
+END_CONFIRMATION_TIMEOUT = timedelta(minutes=10)
+
+# A listing id and a variation, which together identify an entry.
+ItemKey = tuple[str, str]
 
 
 class ListingType(StrEnum):
@@ -63,3 +69,13 @@ class WatchlistPage:
     bid_list_page_count: int
     # Over all pages; None when the response does not report it.
     total_entry_count: int | None
+
+
+@dataclass(slots=True)
+class FetchedWatchlist:
+    entries: dict[ItemKey, WatchlistEntry]
+    # Keyed by listing id.
+    bid_statuses: dict[str, BidStatus]
+    page_count: int
+    # Whether the distinct entries equal the total that every page reported.
+    is_complete: bool
