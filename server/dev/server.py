@@ -16,7 +16,7 @@ from dev.mail_sink import open_mail_sink
 from dev.seed import seed_app_logins
 from dev.settings import create_dev_settings
 from going_twice.http_server import create_server_config, serve_until_stopped
-from going_twice.runtime import open_services
+from going_twice.service_factory import open_services
 from going_twice.settings import Settings
 from going_twice.worker import create_scheduler, run_scheduler
 

@@ -13,8 +13,9 @@ from going_twice.http_server import create_server_config, serve_until_stopped
 from going_twice.logs import configure_logging
 from going_twice.main import create_app
 from going_twice.migrations.runner import upgrade_database
-from going_twice.runtime import capture_stop_signals, open_services
+from going_twice.service_factory import open_services
 from going_twice.settings import DatabaseSettings, Settings
+from going_twice.shutdown import capture_stop_signals
 from going_twice.worker import create_scheduler, run_scheduler
 
 SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)

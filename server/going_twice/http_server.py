@@ -5,7 +5,7 @@ from socket import socket
 import uvicorn
 from starlette.types import ASGIApp
 
-from going_twice.runtime import SHUTDOWN_TIMEOUT_SECONDS, capture_stop_signals
+from going_twice.shutdown import SHUTDOWN_TIMEOUT_SECONDS, capture_stop_signals
 
 # The app's only WebSocket message is its session token.
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096

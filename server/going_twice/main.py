@@ -11,6 +11,8 @@ from fastapi.middleware.gzip import GZipMiddleware
 from going_twice.accounts.routes import router as auth_router
 from going_twice.accounts.update_listener import UpdateListener
 from going_twice.accounts.update_socket import router as update_router
+from going_twice.alerts.routes import router as alert_router
+from going_twice.devices.routes import router as device_router
 from going_twice.error_handlers import EXCEPTION_HANDLERS
 from going_twice.errors import (
     InvalidRequestError,
@@ -23,10 +25,22 @@ from going_twice.feedback.routes import router as feedback_router
 from going_twice.feedback.screenshots import MAX_SCREENSHOT_BYTES
 from going_twice.health import router as health_router
 from going_twice.middleware import BodyLimitMiddleware, ServerTimeMiddleware
+from going_twice.watchlist.routes import router as watchlist_router
+from going_twice.workflows.account.routes import router as account_router
+from going_twice.workflows.edits.routes import router as edit_router
+from going_twice.workflows.linking.routes import router as linking_router
 from going_twice.workflows.services import Services
+from going_twice.workflows.sync.routes import router as sync_router
 
 ROUTERS = (
     auth_router,
+    account_router,
+    linking_router,
+    sync_router,
+    watchlist_router,
+    edit_router,
+    alert_router,
+    device_router,
     feedback_router,
     update_router,
     health_router,

@@ -11,7 +11,7 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from going_twice.accounts.cleanup import delete_expired_account_rows
 from going_twice.alerts.jobs import add_alert_jobs
 from going_twice.feedback.mailing import mail_due_feedback
-from going_twice.runtime import SHUTDOWN_TIMEOUT_SECONDS
+from going_twice.shutdown import SHUTDOWN_TIMEOUT_SECONDS
 from going_twice.workflows.linking.jobs import add_linking_jobs
 from going_twice.workflows.services import Services
 from going_twice.workflows.sync.jobs import add_sync_jobs

@@ -2,10 +2,13 @@
 
 from itertools import count
 
+import httpx
 import pytest
 from sqlalchemy import MetaData
 
 from dev.databases import create_temporary_database
+from dev.fake_ebay import FakeEbay
+from dev.fake_ebay import create_app as create_fake_ebay_app
 from dev.fake_push import FakePushDelivery
 from dev.mail_sink import open_mail_sink
 from dev.settings import create_dev_settings
@@ -15,6 +18,7 @@ from going_twice.accounts.tokens import encode_token
 from going_twice.database import open_session_factory
 from going_twice.mail import SmtpMailSender
 from going_twice.main import create_app
+from going_twice.marketplace.ebay.client import EbayClient
 from going_twice.marketplace.encryption import TokenCipher
 from going_twice.migrations.runner import upgrade_database
 from going_twice.workflows.services import Services
@@ -82,8 +86,14 @@ def settings(migrated_database_url, mail_sink, tmp_path):
 
 
 @pytest.fixture
-def marketplace_client():
-    return None
+def fake_ebay(clock, settings):
+    return FakeEbay(clock, settings)
+
+
+@pytest.fixture
+def marketplace_client(settings, fake_ebay, clock):
+    transport = httpx.ASGITransport(create_fake_ebay_app(fake_ebay))
+    return EbayClient(settings, httpx.AsyncClient(transport=transport), clock)
 
 
 @pytest.fixture

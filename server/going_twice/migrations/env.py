@@ -9,7 +9,7 @@ from sqlmodel import SQLModel
 from going_twice.database import create_engine_url
 from going_twice.settings import DatabaseSettings
 
-MODEL_PACKAGES = ("accounts", "marketplace", "watchlist")
+MODEL_PACKAGES = ("accounts", "marketplace", "watchlist", "devices", "alerts", "feedback")
 MIGRATION_LOCK_KEY = 1
 
 for package_name in MODEL_PACKAGES:

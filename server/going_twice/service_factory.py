@@ -1,7 +1,5 @@
-"""What the API and worker processes share: their services and their shutdown."""
+"""Constructs the production services."""
 
-import asyncio
-import signal
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -9,14 +7,12 @@ import httpx
 
 from going_twice.clock import Clock
 from going_twice.database import open_session_factory
-from going_twice.devices.apns import ApnsDelivery
+from going_twice.devices.apns import ApnsDelivery, create_apns_http_client
 from going_twice.mail import SmtpMailSender
 from going_twice.marketplace.ebay.client import EbayClient
 from going_twice.marketplace.encryption import TokenCipher
 from going_twice.settings import Settings
 from going_twice.workflows.services import Services
-
-SHUTDOWN_TIMEOUT_SECONDS = 8
 
 
 @asynccontextmanager
@@ -25,7 +21,7 @@ async def open_services(settings: Settings, clock: Clock) -> AsyncIterator[Servi
     async with (
         open_session_factory(settings.database_url.get_secret_value()) as session_factory,
         httpx.AsyncClient() as ebay_http_client,
-        httpx.AsyncClient(http1=False, http2=True) as apns_http_client,
+        create_apns_http_client() as apns_http_client,
     ):
         yield Services(
             settings=settings,
@@ -40,11 +36,3 @@ async def open_services(settings: Settings, clock: Clock) -> AsyncIterator[Servi
                 else None
             ),
         )
-
-
-def capture_stop_signals() -> asyncio.Event:
-    """Make SIGINT and SIGTERM set the returned event instead of ending the process."""
-    stop_event = asyncio.Event()
-    for stop_signal in (signal.SIGINT, signal.SIGTERM):
-        asyncio.get_running_loop().add_signal_handler(stop_signal, stop_event.set)
-    return stop_event
