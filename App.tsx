@@ -1,45 +1,40 @@
-/**
- * Sample React Native App
- * https://github.com/facebook/react-native
- *
- * @format
- */
-
-import { NewAppScreen } from '@react-native/new-app-screen';
-import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
+  initialWindowMetrics,
   SafeAreaProvider,
-  useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import { colors } from './src/config';
+import { ServicesProvider, ToastProvider } from './src/contexts';
+import { RootNavigator } from './src/navigation';
+import { RenderErrorScreen } from './src/screens';
+import type { Services } from './src/services';
 
-function App() {
-  const isDarkMode = useColorScheme() === 'dark';
-
-  return (
-    <SafeAreaProvider>
-      <StatusBar barStyle={isDarkMode ? 'light-content' : 'dark-content'} />
-      <AppContent />
-    </SafeAreaProvider>
-  );
+interface AppProps {
+  services: Services;
 }
 
-function AppContent() {
-  const safeAreaInsets = useSafeAreaInsets();
-
+export function App({ services }: AppProps) {
   return (
-    <View style={styles.container}>
-      <NewAppScreen
-        templateFileName="App.tsx"
-        safeAreaInsets={safeAreaInsets}
-      />
-    </View>
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar barStyle="light-content" />
+        <ErrorBoundary
+          FallbackComponent={RenderErrorScreen}
+          onError={error => services.reportError(error)}
+        >
+          <ServicesProvider services={services}>
+            <ToastProvider>
+              <RootNavigator />
+            </ToastProvider>
+          </ServicesProvider>
+        </ErrorBoundary>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-  },
+  root: { flex: 1, backgroundColor: colors.background },
 });
-
-export default App;

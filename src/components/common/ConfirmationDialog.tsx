@@ -6,12 +6,12 @@ import {
 } from 'react-native';
 import { colors, shadows, spacing } from '../../config';
 import type { Confirmation } from '../../types';
-import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { ErrorMessage } from './ErrorMessage';
 import { IconBadge } from './IconBadge';
 import { ModalOverlay } from './ModalOverlay';
+import { TitleBlock } from './TitleBlock';
 import type { IconComponent } from './types';
 
 const MIN_BUTTON_WIDTH = 112;
@@ -70,17 +70,7 @@ export function ConfirmationDialog({
               size={56}
               shape="circle"
             />
-            <AppText
-              role="heading"
-              variant="heading"
-              isCentered
-              style={styles.title}
-            >
-              {title}
-            </AppText>
-            <AppText tone="muted" isCentered>
-              {message}
-            </AppText>
+            <TitleBlock title={title} message={message} isCentered />
           </View>
           <ErrorMessage isBoxed message={error} />
           <View style={styles.buttons}>
@@ -120,8 +110,7 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   content: { gap: 20, padding: 20 },
-  summary: { alignItems: 'center', gap: spacing.sm },
-  title: { marginTop: spacing.sm },
+  summary: { alignItems: 'center', gap: spacing.lg },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   button: { flexGrow: 1, flexShrink: 1 },
 });

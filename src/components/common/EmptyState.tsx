@@ -1,9 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type Tone } from '../../config';
-import { AppText } from './AppText';
 import { Button } from './Button';
 import { HaloIcon } from './HaloIcon';
+import { TitleBlock } from './TitleBlock';
 import type { IconComponent, LabeledAction } from './types';
 
 interface EmptyStateProps extends PropsWithChildren {
@@ -25,14 +25,12 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       <HaloIcon icon={icon} tone={tone} />
-      <View style={styles.text}>
-        <AppText role="heading" variant="heading" isCentered>
-          {title}
-        </AppText>
-        <AppText tone="muted" isCentered>
-          {message}
-        </AppText>
-      </View>
+      <TitleBlock
+        title={title}
+        message={message}
+        isCentered
+        style={styles.text}
+      />
       {action && <Button {...action} style={styles.button} />}
       {children}
     </View>
@@ -47,6 +45,6 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     padding: spacing.lg,
   },
-  text: { maxWidth: 320, gap: spacing.sm },
+  text: { maxWidth: 320 },
   button: { minWidth: 200 },
 });

@@ -32,6 +32,7 @@ export { SwitchRow } from './SwitchRow';
 export { TextButton } from './TextButton';
 export { TextField, type TextFieldProps } from './TextField';
 export { Tile } from './Tile';
+export { TitleBlock } from './TitleBlock';
 export { Toast } from './Toast';
 export type { IconComponent, LabeledAction } from './types';
 export { useAnnouncement } from './useAnnouncement';

@@ -1,0 +1,38 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../config';
+import { GlowBackdrop, Screen, ScreenHeader, TitleBlock } from '../common';
+
+interface AuthLayoutProps extends PropsWithChildren {
+  title: string;
+  description: string;
+  onBack: () => void;
+}
+
+export function AuthLayout({
+  title,
+  description,
+  onBack,
+  children,
+}: AuthLayoutProps) {
+  return (
+    <Screen
+      backdrop={<GlowBackdrop />}
+      header={<ScreenHeader onBack={onBack} />}
+      contentStyle={styles.content}
+    >
+      <TitleBlock
+        title={title}
+        message={description}
+        titleVariant="screenTitle"
+        style={styles.introduction}
+      />
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, paddingHorizontal: spacing.xl },
+  introduction: { paddingVertical: spacing.sm },
+});

@@ -1,0 +1,4 @@
+export { CategoryField } from './CategoryField';
+export { FeedbackSentState } from './FeedbackSentState';
+export { MessageField } from './MessageField';
+export { ScreenshotField } from './ScreenshotField';

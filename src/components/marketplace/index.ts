@@ -1,0 +1,6 @@
+export { LinkActions } from './LinkActions';
+export { LinkArtwork, type LinkArtworkState } from './LinkArtwork';
+export { LinkExplanation } from './LinkExplanation';
+export { LinkFailure } from './LinkFailure';
+export { LinkProgress } from './LinkProgress';
+export { LinkSummary, type LinkSummaryProps } from './LinkSummary';

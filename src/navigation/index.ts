@@ -1,0 +1,6 @@
+export { navigationTheme } from './navigationTheme';
+export { RootNavigator } from './RootNavigator';
+export { SignedInNavigator } from './SignedInNavigator';
+export { SignedOutNavigator } from './SignedOutNavigator';
+export { TabNavigator } from './TabNavigator';
+export { useExternalNavigation } from './useExternalNavigation';

@@ -1,0 +1,49 @@
+import { OfflineBanner, Screen, ScreenHeader } from '../components/common';
+import {
+  AboutSection,
+  AccountSection,
+  HelpSection,
+  MarketplaceSection,
+} from '../components/settings';
+import { useServices } from '../contexts';
+import { useAccountActions, useMarketplaceActions } from '../hooks/account';
+import { useAccount, useConnectionStatus, useWatchlist } from '../hooks/data';
+import { useDateFormats } from '../hooks/watchlist';
+import type { TabScreenProps } from '../types';
+
+export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
+  const { adapters } = useServices();
+  const link = useAccount().data?.marketplaceLink;
+  const itemCount = useWatchlist().data?.length;
+  const connectionStatus = useConnectionStatus();
+  const { formatTimeInSentence } = useDateFormats();
+  const { isSyncing, syncWatchlist, unlink } = useMarketplaceActions();
+  const accountActions = useAccountActions();
+
+  return (
+    <Screen header={<ScreenHeader title="Settings" />}>
+      <OfflineBanner {...connectionStatus} />
+      {link && (
+        <MarketplaceSection
+          link={link}
+          itemCount={itemCount}
+          lastSyncText={
+            link.lastSyncAt
+              ? formatTimeInSentence(Date.parse(link.lastSyncAt))
+              : undefined
+          }
+          isSyncing={isSyncing}
+          unlink={unlink}
+          onSync={syncWatchlist}
+          onReconnect={() => navigation.navigate('ConnectMarketplace')}
+        />
+      )}
+      <HelpSection
+        onOpenFeedback={() => navigation.navigate('Feedback')}
+        onOpenPrivacy={() => navigation.navigate('Privacy')}
+      />
+      <AccountSection {...accountActions} />
+      <AboutSection appVersion={adapters.config.appVersion} />
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { FormProvider } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import {
+  AuthLayout,
+  AuthPrompt,
+  EmailField,
+  PasswordField,
+} from '../components/auth';
+import { Button, ErrorMessage, TextButton } from '../components/common';
+import { useServices } from '../contexts';
+import { useSubmittableForm } from '../hooks/account';
+import type { RootStackScreenProps } from '../types';
+import { normalizeEmail } from '../utils';
+
+export function SignUpScreen({
+  navigation,
+  route,
+}: RootStackScreenProps<'SignUp'>) {
+  const { session } = useServices();
+  const { form, formError, isSubmitting, submitForm } = useSubmittableForm({
+    defaultValues: { email: route.params?.email ?? '', password: '' },
+    fieldsByErrorCode: { email_taken: 'email' },
+    onSubmit: ({ email, password }) =>
+      session.signUp({ email: normalizeEmail(email), password }),
+  });
+
+  return (
+    <AuthLayout
+      title="Create your account"
+      description="It’s free. You’ll connect eBay in the next step."
+      onBack={navigation.goBack}
+    >
+      <FormProvider {...form}>
+        <EmailField
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <PasswordField isNew onSubmitEditing={submitForm} />
+      </FormProvider>
+      <ErrorMessage isBoxed message={formError} />
+      <Button
+        label="Create account"
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
+      <AuthPrompt question="Already have an account?">
+        <TextButton
+          label="Sign in"
+          onPress={() =>
+            navigation.replace('SignIn', { email: form.getValues('email') })
+          }
+        />
+      </AuthPrompt>
+      <TextButton
+        label="How we handle your data"
+        tone="muted"
+        onPress={() => navigation.navigate('Privacy')}
+        style={styles.privacy}
+      />
+    </AuthLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  privacy: { alignSelf: 'center', marginTop: 'auto' },
+});
