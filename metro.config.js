@@ -1,11 +1,10 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
-
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Metro would otherwise index and watch the server's virtual environment and the tool caches.
+  resolver: {
+    blockList: [
+      /[/\\](\.venv|\.\w+_cache|\.hypothesis|__pycache__|test-results)([/\\]|$)/,
+    ],
+  },
+});

@@ -1,0 +1,27 @@
+import { v4 as createUuid } from 'uuid';
+import type { AppConfig } from '../../src/services';
+import { FakePushGateway } from '../standIns';
+
+const PERMISSION_KEY = 'notificationPermission';
+
+/** A FakePushGateway that keeps a granted permission across reloads. */
+export class BrowserPushGateway extends FakePushGateway {
+  constructor(platform: AppConfig['platform']) {
+    super();
+    if (localStorage.getItem(PERMISSION_KEY) !== 'granted') {
+      this.permissions.notifications = 'undetermined';
+    }
+    if (platform === 'ios') {
+      // Each page load has its own token, so that a reload does not replay earlier deliveries.
+      this.pushRegistration = {
+        token: createUuid().replaceAll('-', ''),
+        environment: 'sandbox',
+      };
+    }
+  }
+
+  async requestNotificationPermission() {
+    await super.requestNotificationPermission();
+    localStorage.setItem(PERMISSION_KEY, this.permissions.notifications);
+  }
+}

@@ -1,0 +1,5 @@
+<!doctype html>
+<title>Going Twice</title>
+<script>
+  window.opener.postMessage(location.search, location.origin);
+</script>
