@@ -9,7 +9,7 @@ import {
 } from '../components/common';
 import { ListPlaceholder, SectionedList } from '../components/watchlist';
 import { useAlerts, useConnectionStatus } from '../hooks/data';
-import { useDateFormats, useOpenItem, useRefresh } from '../hooks/watchlist';
+import { useDateFormats, useOpenItem } from '../hooks/watchlist';
 import type { RootStackScreenProps, ScheduledAlert } from '../types';
 import { groupIntoSections } from '../utils';
 
@@ -23,7 +23,6 @@ export function AlertHistoryScreen({
   const alerts = useAlerts(['sent', 'failed', 'dropped']);
   const connection = useConnectionStatus();
   const { formatDay, formatTime } = useDateFormats();
-  const { isRefreshing, refreshData } = useRefresh(alerts.refetch);
   const openItem = useOpenItem();
 
   const sections = useMemo(
@@ -48,8 +47,7 @@ export function AlertHistoryScreen({
             onOpenItem={openItem}
           />
         )}
-        isRefreshing={isRefreshing}
-        onRefresh={refreshData}
+        onRefresh={alerts.refetch}
         header={<OfflineBanner {...connection} />}
         placeholder={
           <ListPlaceholder

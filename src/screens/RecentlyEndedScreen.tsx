@@ -16,7 +16,7 @@ import {
   useEndedItems,
   useRegionalSettings,
 } from '../hooks/data';
-import { useDateFormats, useOpenItem, useRefresh } from '../hooks/watchlist';
+import { useDateFormats, useOpenItem } from '../hooks/watchlist';
 import type { RootStackScreenProps } from '../types';
 import { getEndedTimeMs, groupIntoSections } from '../utils';
 
@@ -27,7 +27,6 @@ export function RecentlyEndedScreen({
   const connection = useConnectionStatus();
   const regionalSettings = useRegionalSettings();
   const { formatDay } = useDateFormats();
-  const { isRefreshing, refreshData } = useRefresh(endedItems.refetch);
   const openItem = useOpenItem();
 
   const sections = useMemo(
@@ -58,8 +57,7 @@ export function RecentlyEndedScreen({
             onPress={openItem}
           />
         )}
-        isRefreshing={isRefreshing}
-        onRefresh={refreshData}
+        onRefresh={endedItems.refetch}
         header={<OfflineBanner {...connection} />}
         placeholder={
           <ListPlaceholder query={endedItems} subject="ended items">

@@ -27,7 +27,6 @@ import {
   useHardwareBack,
   useItemSelection,
   useOpenItem,
-  useRefresh,
   useWatchlistResults,
 } from '../hooks/watchlist';
 import type { TabScreenProps, WatchItem } from '../types';
@@ -50,7 +49,6 @@ export function WatchlistScreen({ navigation }: TabScreenProps<'Watchlist'>) {
   const { toggleItemAlerts, setAlertsForItems } = useAlertToggles();
   const openItem = useOpenItem();
   const requestSync = () => sync.requestSync('userRefresh');
-  const { isRefreshing, refreshData } = useRefresh(requestSync);
   const permissionPrompt = usePermissionPrompt(lastSyncAt !== null);
 
   useHardwareBack(isSelecting, selection.endSelection);
@@ -115,8 +113,7 @@ export function WatchlistScreen({ navigation }: TabScreenProps<'Watchlist'>) {
         sections={results.sections}
         renderRow={renderRow}
         scrollResetKey={results.query}
-        isRefreshing={isRefreshing}
-        onRefresh={refreshData}
+        onRefresh={requestSync}
         header={
           <>
             <SyncBanners

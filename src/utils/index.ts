@@ -1,4 +1,5 @@
 export { countCharacters } from './characters';
+export { coalesceCalls, createMutex, type Mutex } from './concurrency';
 export { formatCount } from './count';
 export {
   formatCountdown,

@@ -1,5 +1,5 @@
 import Eye from 'lucide-react-native/icons/eye';
-import { useRefresh } from '../../hooks/watchlist';
+import { useAsyncAction } from '../../hooks/common';
 import { EmptyState } from '../common';
 
 interface EmptyWatchlistStateProps {
@@ -7,7 +7,7 @@ interface EmptyWatchlistStateProps {
 }
 
 export function EmptyWatchlistState({ onRefresh }: EmptyWatchlistStateProps) {
-  const { isRefreshing, refreshData } = useRefresh(onRefresh);
+  const { isPending, runAction } = useAsyncAction(onRefresh);
   return (
     <EmptyState
       icon={Eye}
@@ -15,8 +15,8 @@ export function EmptyWatchlistState({ onRefresh }: EmptyWatchlistStateProps) {
       message="Your watchlist is empty — watch items on the marketplace and they appear here."
       action={{
         label: 'Refresh',
-        isLoading: isRefreshing,
-        onPress: refreshData,
+        isLoading: isPending,
+        onPress: runAction,
       }}
     />
   );

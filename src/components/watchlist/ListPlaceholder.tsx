@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { useRefresh } from '../../hooks/watchlist';
+import { useAsyncAction } from '../../hooks/common';
 import { ErrorState } from '../common';
 import { ListSkeleton } from './ListSkeleton';
 
@@ -17,7 +17,7 @@ export function ListPlaceholder({
   skeletonImageSize,
   children,
 }: ListPlaceholderProps) {
-  const { isRefreshing, refreshData } = useRefresh(query.refetch);
+  const { isPending, runAction } = useAsyncAction(query.refetch);
 
   if (query.data !== undefined) {
     return children;
@@ -26,8 +26,8 @@ export function ListPlaceholder({
     return (
       <ErrorState
         title={`Couldn’t load ${subject}`}
-        isRetrying={isRefreshing}
-        onRetry={refreshData}
+        isRetrying={isPending}
+        onRetry={runAction}
       />
     );
   }

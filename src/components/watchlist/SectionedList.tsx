@@ -4,6 +4,7 @@ import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors, spacing } from '../../config';
+import { useAsyncAction } from '../../hooks/common';
 import type { ListSection } from '../../utils';
 import { AppText } from '../common';
 import { AnimatedCell, CellAnimationContext } from './AnimatedCell';
@@ -19,8 +20,7 @@ interface SectionedListProps<Item> {
   placeholder: ReactElement;
   /** The list returns to its top when this value changes. */
   scrollResetKey?: string;
-  isRefreshing: boolean;
-  onRefresh: () => void;
+  onRefresh: () => Promise<unknown>;
 }
 
 function getEntryKey(entry: ListEntry<{ id: string }>): string {
@@ -37,10 +37,10 @@ export function SectionedList<Item extends { id: string }>({
   header,
   placeholder,
   scrollResetKey,
-  isRefreshing,
   onRefresh,
 }: SectionedListProps<Item>) {
   const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
+  const refresh = useAsyncAction(onRefresh);
   const entries = useMemo(
     () => sections.flatMap(({ label, items }) => [label, ...items]),
     [sections],
@@ -87,8 +87,8 @@ export function SectionedList<Item extends { id: string }>({
         onScroll={event => setIsAtTop(event.nativeEvent.contentOffset.y < 1)}
         refreshControl={
           <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={onRefresh}
+            refreshing={refresh.isPending}
+            onRefresh={refresh.runAction}
             tintColor={colors.secondaryText}
             colors={[colors.accent]}
             progressBackgroundColor={colors.raised}

@@ -1,14 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
 import { useServices, useToast } from '../../contexts';
+import { useAsyncAction } from '../common';
 
 export function useTestAlert() {
-  const { sendTestAlert } = useServices();
+  const services = useServices();
   const { showToast } = useToast();
-  const mutation = useMutation({
-    mutationFn: () => sendTestAlert(),
-    onSuccess: () => showToast({ message: 'Test alert sent' }),
-    onError: error => showToast({ message: error.message }),
+  const { isPending, runAction } = useAsyncAction(async () => {
+    await services.sendTestAlert();
+    showToast({ message: 'Test alert sent' });
   });
 
-  return { isSending: mutation.isPending, sendTestAlert: mutation.mutate };
+  return { isSending: isPending, sendTestAlert: runAction };
 }

@@ -5,6 +5,5 @@ export { useHardwareBack } from './useHardwareBack';
 export { useItemSelection } from './useItemSelection';
 export { useOpenItem } from './useOpenItem';
 export { useOpenListing } from './useOpenListing';
-export { useRefresh } from './useRefresh';
 export { useWatchItem } from './useWatchItem';
 export { useWatchlistResults } from './useWatchlistResults';

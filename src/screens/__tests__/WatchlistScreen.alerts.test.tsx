@@ -1,0 +1,144 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  createAccount,
+  createMarketplaceLink,
+  pressButton,
+  renderApp,
+} from '../../../test';
+import {
+  createPermissionOptions,
+  getPermissionCalls,
+  getRow,
+  pressControl,
+  renderWatchlist,
+} from './watchlistHelpers';
+
+const BELL_NAME = 'Alerts for Card A';
+
+async function fireRowEvent(eventName: string, event?: object) {
+  fireEvent(getRow('Card A'), eventName, event);
+  await advanceTime();
+}
+
+describe.each([
+  ['the bell', () => pressControl('switch', BELL_NAME)],
+  ['a swipe', () => fireRowEvent('swipeableWillOpen')],
+  [
+    'the accessibility action',
+    () =>
+      fireRowEvent('accessibilityAction', {
+        nativeEvent: { actionName: 'toggleAlerts' },
+      }),
+  ],
+])('toggling alerts with %s', (_description, toggleAlerts) => {
+  it.each([true, false])('inverts alertsEnabled: %s', async alertsEnabled => {
+    const { server } = await renderWatchlist([
+      { title: 'Card A', alertsEnabled },
+    ]);
+
+    await toggleAlerts();
+
+    expect(
+      screen.getByRole('switch', { name: BELL_NAME, checked: !alertsEnabled }),
+    ).toBeOnTheScreen();
+    expect(server.data.items).toMatchObject([
+      { alertsEnabled: !alertsEnabled },
+    ]);
+  });
+});
+
+describe('after alerts were toggled', () => {
+  it('confirms with a haptic and a toast', async () => {
+    const { adapters } = await renderWatchlist([{ title: 'Card A' }]);
+
+    await pressControl('switch', BELL_NAME);
+
+    expect(adapters.haptics.impactCount).toBe(1);
+    expect(screen.getByText('Alerts off for this item')).toBeOnTheScreen();
+  });
+
+  it('restores the setting with Undo', async () => {
+    const { server } = await renderWatchlist([{ title: 'Card A' }]);
+    await pressControl('switch', BELL_NAME);
+
+    await pressButton('Undo');
+
+    expect(screen.getByRole('switch', { name: BELL_NAME })).toBeChecked();
+    expect(server.data.items).toMatchObject([{ alertsEnabled: true }]);
+  });
+});
+
+describe('the permission request', () => {
+  const PROMPT_TITLE = 'Never miss an ending';
+
+  it('explains itself before the system asks', async () => {
+    const app = await renderApp(createPermissionOptions('undetermined'));
+
+    expect(screen.getByText(PROMPT_TITLE)).toBeOnTheScreen();
+    expect(getPermissionCalls(app)).toEqual([]);
+  });
+
+  it('waits for the first sync', async () => {
+    await renderWatchlist([], {
+      data: {
+        account: createAccount({
+          marketplaceLink: createMarketplaceLink({ lastSyncAt: null }),
+        }),
+      },
+      prepare: ({ adapters, server }) => {
+        adapters.pushGateway.permissions = {
+          notifications: 'undetermined',
+          canScheduleExactAlarms: true,
+        };
+        server.delayRoute('POST /sync', 5000);
+      },
+    });
+
+    expect(screen.getByText('Not synced yet')).toBeOnTheScreen();
+    expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
+  });
+
+  it.each(['granted', 'denied'] as const)(
+    'is absent once notifications are %s',
+    async notifications => {
+      await renderApp(createPermissionOptions(notifications));
+
+      expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
+    },
+  );
+
+  it.each([
+    [true, ['requestNotificationPermission']],
+    [false, ['requestNotificationPermission', 'openExactAlarmSettings']],
+  ])(
+    'with canScheduleExactAlarms: %s, calls %j',
+    async (canScheduleExactAlarms, expectedCalls) => {
+      const app = await renderApp(
+        createPermissionOptions('undetermined', canScheduleExactAlarms),
+      );
+
+      await pressButton('Turn on notifications');
+
+      expect(getPermissionCalls(app)).toEqual(expectedCalls);
+    },
+  );
+
+  it('closes without a request on "Not now"', async () => {
+    const app = await renderApp(createPermissionOptions('undetermined'));
+
+    await pressButton('Not now');
+
+    expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
+    expect(getPermissionCalls(app)).toEqual([]);
+  });
+
+  it('leaves a banner that opens the settings while exact alarms are denied', async () => {
+    const app = await renderApp(createPermissionOptions('granted', false));
+
+    await pressButton('Allow');
+
+    expect(screen.getByText('Alerts may arrive late')).toBeOnTheScreen();
+    expect(getPermissionCalls(app)).toEqual(['openExactAlarmSettings']);
+  });
+});
