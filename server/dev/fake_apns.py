@@ -89,10 +89,9 @@ class FakeApns:
         if device_token in self.unregistered_tokens:
             milliseconds = int(self.unregistered_tokens[device_token].timestamp() * 1000)
             return JSONResponse({"reason": "Unregistered", "timestamp": milliseconds}, 410)
+        environment = request.path_params["environment"]
         self.accepted_pushes.append(
-            AcceptedPush(
-                request.path_params["environment"], device_token, headers, json.loads(body)
-            )
+            AcceptedPush(environment, device_token, headers, json.loads(body))
         )
         return Response()
 
@@ -104,7 +103,7 @@ class FakeApns:
             try:
                 claims = jwt.decode(
                     token,
-                    self._private_key.public_key(),
+                    jwt.Key.load(self._private_key.public_key(), "ES256"),
                     algorithms=["ES256"],
                     issuer=TEAM_ID,
                     # PyJWT would compare `iat` with the system time, not with the clock.

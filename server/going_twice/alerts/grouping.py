@@ -161,7 +161,6 @@ def _merge_delayed_alerts(
         alerts_by_time[alert.fire_at].append(alert)
 
     for fire_at, simultaneous_alerts in alerts_by_time.items():
-        if len(simultaneous_alerts) > 1:
-            thread_id = f"quiet-hours-{fire_at:%Y%m%dT%H%M}"
-            for index, alert in enumerate(simultaneous_alerts):
-                yield alert._replace(is_silent=index > 0, thread_id=thread_id)
+        thread_id = f"quiet-hours-{fire_at:%Y%m%dT%H%M}" if len(simultaneous_alerts) > 1 else None
+        for index, alert in enumerate(simultaneous_alerts):
+            yield alert._replace(is_silent=index > 0, thread_id=thread_id or alert.thread_id)

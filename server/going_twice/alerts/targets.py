@@ -40,12 +40,12 @@ async def update_target_alerts(session: AsyncSession, user: User, current_time: 
     )
     notices = []
     if (await load_prefs(session, user.id)).enabled:
-        item_ids = await session.scalars(
+        met_rows = await session.exec(
             update_items.where(
                 ~is_notified, IS_TARGET_MET, IS_ITEM_ALERTING, is_item_unexpired(current_time)
             ).values(target_notified_at=current_time)
         )
-        notices = [AlertRequest(item_id, AlertKind.TARGET, current_time) for item_id in item_ids]
+        notices = [AlertRequest(row.id, AlertKind.TARGET, current_time) for row in met_rows]
 
     if notices or reset_rows.first():
         await reschedule_alerts(session, user, current_time, notices)

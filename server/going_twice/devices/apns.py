@@ -59,7 +59,7 @@ class ApnsDelivery:
             PushEnvironment.SANDBOX: settings.apns_sandbox_url,
         }
         self._request_slots = asyncio.Semaphore(MAX_CONCURRENT_REQUESTS)
-        # Signing here makes a malformed key fail at start-up, not at the first alert.
+        self._signing_key = jwt.Key.load(settings.apns_private_key.get_secret_value(), "ES256")
         self._renew_provider_token()
 
     async def send_push(self, address: PushAddress, push: AlertPush | ActivityPush) -> None:
@@ -88,7 +88,7 @@ class ApnsDelivery:
         self._token_issued_at = self._clock.get_current_time()
         self._provider_token = jwt.encode(
             {"iss": self._settings.apns_team_id, "iat": self._token_issued_at},
-            self._settings.apns_private_key.get_secret_value(),
+            self._signing_key,
             algorithm="ES256",
             headers={"kid": self._settings.apns_key_id},
         )

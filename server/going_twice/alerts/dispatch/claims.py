@@ -59,7 +59,7 @@ async def claim_due_alerts(
         .returning(col(ScheduledAlert.id))
         .execution_options(synchronize_session=False)
     )
-    alert_ids = (await session.scalars(claim)).all()
+    alert_ids = (await session.exec(claim)).scalars().all()
     if not alert_ids:
         return []
 

@@ -1,0 +1,3 @@
+from tests.support.alerts import driver
+
+__all__ = ["driver"]
