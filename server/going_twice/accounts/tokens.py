@@ -18,15 +18,19 @@ class SessionClaims:
     session_id: UUID
 
 
+def load_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
+
+
 def encode_token(user_session: UserSession, secret: SecretStr) -> str:
     payload = {"sub": str(user_session.user_id), "sid": str(user_session.id)}
-    return jwt.encode(payload, secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_key(secret), ALGORITHM)
 
 
 def decode_token(token: str, secret: SecretStr) -> SessionClaims:
     try:
         payload = jwt.decode(
-            token, secret.get_secret_value(), [ALGORITHM], options={"require": ["sub", "sid"]}
+            token, load_key(secret), [ALGORITHM], options={"require": ["sub", "sid"]}
         )
     except jwt.InvalidTokenError as error:
         raise InvalidSessionError from error

@@ -17,7 +17,9 @@ async def test_malformed_authorization_is_rejected(client, authorization):
     assert (response.status_code, response.json()["code"]) == (401, "invalid_session")
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [("x" * 32, "HS256"), (None, "none")])
+@pytest.mark.parametrize(
+    ("key", "algorithm"), [(jwt.Key.load("x" * 32, "HS256"), "HS256"), (None, "none")]
+)
 async def test_token_without_server_signature_is_rejected(client, user, key, algorithm):
     token = jwt.encode({"sub": str(user.id), "sid": str(user.session_id)}, key, algorithm)
 
