@@ -95,7 +95,7 @@ def find_sync_reason(
         return None
     if end_time is not None and end_time + END_CONFIRMATION_DELAY <= current_time:
         return SyncReason.END_CONFIRMATION
-    if current_time - last_sync_at >= plan.routine_interval:
+    if candidate.sync_failure_count > 0 or current_time - last_sync_at >= plan.routine_interval:
         return SyncReason.ROUTINE
     if candidate.has_ending_item and current_time - last_sync_at >= plan.refresh_interval:
         return SyncReason.REFRESH
