@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useAccount } from '../hooks/data';
+import { useAccount, useLinkingState } from '../hooks/data';
 import {
   AccountLoadingScreen,
   AccountScreen,
@@ -15,15 +15,21 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** The order matters: when every open route is removed, the stack opens the first one that remains. */
+/**
+ * The account decides which routes exist, and a screen closes when its route is removed.
+ * If that empties the stack, the first route that remains opens, so their order matters.
+ */
 export function SignedInNavigator() {
   const { data: account } = useAccount();
+  const link = account?.marketplaceLink;
+  const isLinking = useLinkingState().status !== 'idle';
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {!account && (
         <Stack.Screen name="AccountLoading" component={AccountLoadingScreen} />
       )}
-      {account?.marketplaceLink && (
+      {link && (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="ItemDetail" component={ItemDetailScreen} />
@@ -31,14 +37,14 @@ export function SignedInNavigator() {
           <Stack.Screen name="AlertHistory" component={AlertHistoryScreen} />
         </>
       )}
-      <Stack.Screen
-        name="ConnectMarketplace"
-        component={ConnectMarketplaceScreen}
-      />
+      {(link?.status !== 'active' || isLinking) && (
+        <Stack.Screen
+          name="ConnectMarketplace"
+          component={ConnectMarketplaceScreen}
+        />
+      )}
       {/* The key closes these routes on an unlink, which removes the route that they go back to. */}
-      <Stack.Group
-        navigationKey={account?.marketplaceLink ? 'linked' : 'unlinked'}
-      >
+      <Stack.Group navigationKey={link ? 'linked' : 'unlinked'}>
         <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="Feedback" component={FeedbackScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import Settings from 'lucide-react-native/icons/settings';
 import { StyleSheet } from 'react-native';
 import {
@@ -13,21 +14,20 @@ import {
   LinkProgress,
 } from '../components/marketplace';
 import { spacing } from '../config';
+import { useServices } from '../contexts';
 import { useLinkingFlow } from '../hooks/account';
+import { useAccount } from '../hooks/data';
 import type { RootStackScreenProps } from '../types';
 
 export function ConnectMarketplaceScreen({
   navigation,
 }: RootStackScreenProps<'ConnectMarketplace'>) {
-  const {
-    status,
-    errorMessage,
-    username,
-    isReconnecting,
-    linkAccount,
-    retrySync,
-    openWatchlist,
-  } = useLinkingFlow(navigation);
+  const { marketplace } = useServices();
+  const { status, errorMessage } = useLinkingFlow();
+  const link = useAccount().data?.marketplaceLink;
+  const isAboveTabs = useNavigationState(
+    state => state.routes[0]?.name === 'Tabs',
+  );
 
   if (status === 'linking' || status === 'syncing' || status === 'linked') {
     return (
@@ -37,7 +37,7 @@ export function ConnectMarketplaceScreen({
     );
   }
 
-  const header = isReconnecting ? (
+  const header = isAboveTabs ? (
     <ScreenHeader onBack={navigation.goBack} />
   ) : (
     <ScreenHeader
@@ -57,15 +57,15 @@ export function ConnectMarketplaceScreen({
       footer={
         <LinkActions
           status={status}
-          onConnect={linkAccount}
-          onRetrySync={retrySync}
-          onSkipSync={openWatchlist}
+          onConnect={marketplace.linkAccount}
+          onRetrySync={marketplace.runFirstSync}
+          onSkipSync={marketplace.resetLinking}
         />
       }
       contentStyle={styles.content}
     >
       {status === 'idle' || status === 'authorizing' ? (
-        <LinkExplanation previousUsername={username} />
+        <LinkExplanation previousUsername={link?.username} />
       ) : (
         <LinkFailure status={status} errorMessage={errorMessage} />
       )}

@@ -16,7 +16,8 @@ import {
   ScreenshotField,
 } from '../components/feedback';
 import { spacing } from '../config';
-import { useDiscardConfirmation, useFeedbackForm } from '../hooks/account';
+import { useFeedbackForm } from '../hooks/account';
+import { useDiscardConfirmation } from '../hooks/common';
 import type { RootStackScreenProps } from '../types';
 
 export function FeedbackScreen({

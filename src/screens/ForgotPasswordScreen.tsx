@@ -2,7 +2,7 @@ import { FormProvider } from 'react-hook-form';
 import { AuthLayout, EmailField } from '../components/auth';
 import { Button, ErrorMessage } from '../components/common';
 import { useServices } from '../contexts';
-import { useSubmittableForm } from '../hooks/account';
+import { useSubmittableForm } from '../hooks/common';
 import type { RootStackScreenProps } from '../types';
 import { normalizeEmail } from '../utils';
 

@@ -2,7 +2,7 @@ import { FormProvider } from 'react-hook-form';
 import { AuthLayout, PasswordField } from '../components/auth';
 import { Button, ErrorMessage } from '../components/common';
 import { useServices, useToast } from '../contexts';
-import { useSubmittableForm } from '../hooks/account';
+import { useSubmittableForm } from '../hooks/common';
 import type { RootStackScreenProps } from '../types';
 
 export function NewPasswordScreen({

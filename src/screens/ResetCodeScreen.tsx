@@ -2,7 +2,8 @@ import { FormProvider } from 'react-hook-form';
 import { AuthLayout, AuthPrompt, CodeField } from '../components/auth';
 import { Button, ErrorMessage, TextButton } from '../components/common';
 import { useServices } from '../contexts';
-import { useCodeResend, useSubmittableForm } from '../hooks/account';
+import { useCodeResend } from '../hooks/account';
+import { useSubmittableForm } from '../hooks/common';
 import type { RootStackScreenProps } from '../types';
 
 export function ResetCodeScreen({

@@ -9,7 +9,7 @@ import {
 import { Button, ErrorMessage, TextButton } from '../components/common';
 import { spacing } from '../config';
 import { useServices } from '../contexts';
-import { useSubmittableForm } from '../hooks/account';
+import { useSubmittableForm } from '../hooks/common';
 import type { RootStackScreenProps } from '../types';
 import { normalizeEmail } from '../utils';
 

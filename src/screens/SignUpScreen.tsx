@@ -8,7 +8,7 @@ import {
 } from '../components/auth';
 import { Button, ErrorMessage, TextButton } from '../components/common';
 import { useServices } from '../contexts';
-import { useSubmittableForm } from '../hooks/account';
+import { useSubmittableForm } from '../hooks/common';
 import type { RootStackScreenProps } from '../types';
 import { normalizeEmail } from '../utils';
 

@@ -3,7 +3,7 @@ import { spacing } from '../../config';
 import { TitleBlock, useAnnouncement } from '../common';
 import { LinkArtwork, type LinkArtworkState } from './LinkArtwork';
 
-export interface LinkSummaryProps {
+interface LinkSummaryProps {
   artworkState: LinkArtworkState;
   title: string;
   message: string;

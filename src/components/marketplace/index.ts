@@ -3,4 +3,4 @@ export { LinkArtwork, type LinkArtworkState } from './LinkArtwork';
 export { LinkExplanation } from './LinkExplanation';
 export { LinkFailure } from './LinkFailure';
 export { LinkProgress } from './LinkProgress';
-export { LinkSummary, type LinkSummaryProps } from './LinkSummary';
+export { LinkSummary } from './LinkSummary';

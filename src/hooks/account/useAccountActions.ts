@@ -1,7 +1,7 @@
 import { useServices, useToast } from '../../contexts';
 import type { ConfirmedAction } from '../../types';
 import { useAccount, useConnectionStatus } from '../data';
-import { useConfirmedAction } from './useConfirmedAction';
+import { useConfirmedAction } from '../common';
 
 interface AccountActions {
   email: string | undefined;

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useServices, useToast } from '../../contexts';
 import { MINUTE_MS, SECOND_MS } from '../../utils';
+import { useAsyncAction } from '../common';
 import { useClockSelector } from '../data';
-import { useRefresh } from '../watchlist';
 
 const RESEND_DELAY_MS = MINUTE_MS;
 
@@ -20,7 +20,7 @@ export function useCodeResend(email: string): CodeResend {
     const remainingMs = sentAtMs + RESEND_DELAY_MS - currentTimeMs;
     return Math.max(0, Math.floor(remainingMs / SECOND_MS));
   });
-  const { isRefreshing, refreshData } = useRefresh(async () => {
+  const { isPending, runAction } = useAsyncAction(async () => {
     await api.auth.requestResetCode({ email });
     setSentAtMs(clock.getCurrentTimeMs());
     showToast({ message: 'A new code is on its way' });
@@ -28,7 +28,7 @@ export function useCodeResend(email: string): CodeResend {
 
   return {
     remainingSeconds,
-    isResending: isRefreshing,
-    resendCode: refreshData,
+    isResending: isPending,
+    resendCode: runAction,
   };
 }

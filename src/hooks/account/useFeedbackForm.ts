@@ -3,7 +3,7 @@ import { useServices } from '../../contexts';
 import type { PickedImage } from '../../services';
 import type { FeedbackCategory } from '../../types';
 import { getScreenshotError } from '../../utils';
-import { useSubmittableForm, type SubmittableForm } from './useSubmittableForm';
+import { useSubmittableForm, type SubmittableForm } from '../common';
 
 interface FeedbackValues {
   category: FeedbackCategory;

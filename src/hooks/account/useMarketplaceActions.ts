@@ -1,7 +1,6 @@
 import { useServices, useToast } from '../../contexts';
 import type { ConfirmedAction } from '../../types';
-import { useRefresh } from '../watchlist';
-import { useConfirmedAction } from './useConfirmedAction';
+import { useAsyncAction, useConfirmedAction } from '../common';
 
 interface MarketplaceActions {
   isSyncing: boolean;
@@ -13,11 +12,11 @@ export function useMarketplaceActions(): MarketplaceActions {
   const { marketplace, sync } = useServices();
   const { showToast } = useToast();
   const unlink = useConfirmedAction(marketplace.unlinkAccount);
-  const { isRefreshing, refreshData } = useRefresh(async () => {
+  const { isPending, runAction } = useAsyncAction(async () => {
     if ((await sync.requestSync('userRefresh')) === 'cooldown') {
       showToast({ message: 'Checked moments ago. We’ll sync again shortly.' });
     }
   });
 
-  return { isSyncing: isRefreshing, syncWatchlist: refreshData, unlink };
+  return { isSyncing: isPending, syncWatchlist: runAction, unlink };
 }
