@@ -16,10 +16,10 @@ export {
   createWatchItem,
 } from './factories';
 export { enterText, openTab, pressButton } from './interactions';
+export { renderApp } from './renderApp';
 export {
-  renderApp,
   renderHookWithServices,
   renderWithServices,
-} from './render';
+} from './renderWithServices';
 export { TestTimePicker } from './TestTimePicker';
 export { START_TIME_MS, advanceTime, getTimeFromStart } from './time';

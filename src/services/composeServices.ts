@@ -47,9 +47,7 @@ export function composeServices(adapters: Adapters) {
 
   function handleEditQueued(edit: Edit): void {
     if (edit.type === 'item' && edit.changes.pinned) {
-      adapters.liveActivityController
-        .clearDismissal(edit.itemId)
-        .catch(core.reportError);
+      systemDisplays.resetActivity(edit.itemId);
     }
     // Cancels or restores local triggers without waiting for the network.
     alertReconciler.reconcileAlerts();
@@ -81,10 +79,19 @@ export function composeServices(adapters: Adapters) {
 
   return {
     ...core,
-    alertPermissions: createAlertPermissions({ ...core, alertReconciler }),
+    alertPermissions: createAlertPermissions({
+      ...core,
+      alertReconciler,
+      onPermissionRequested: systemDisplays.updateDisplays,
+    }),
     alertReconciler,
     editQueue,
-    marketplace: createMarketplaceLinking({ ...core, refresher, sync }),
+    marketplace: createMarketplaceLinking({
+      ...core,
+      refresher,
+      sync,
+      systemDisplays,
+    }),
     refresher,
     requestedItem: createRequestedItem(core.sessionState),
     session,

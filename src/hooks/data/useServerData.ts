@@ -1,4 +1,5 @@
-import { useCallback } from 'react';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
 import { useServices } from '../../contexts';
 import type { UpdateTopic } from '../../services';
 
@@ -14,12 +15,20 @@ export interface ServerData<Data> {
 /** Gives a query result a `refetch` that also sends queued edits and updates local alerts. */
 export function useServerData<Data>(
   topic: UpdateTopic,
-  { data, isError }: Omit<ServerData<Data>, 'refetch'>,
+  query: UseQueryResult<Data>,
 ): ServerData<Data> {
   const { refresher } = useServices();
-  const refetch = useCallback(
-    () => refresher.refreshTopics([topic]),
-    [refresher, topic],
-  );
-  return { data, isError, refetch };
+  const [isRefetching, setIsRefetching] = useState(false);
+  const refetch = useCallback(async () => {
+    setIsRefetching(true);
+    await refresher.refreshTopics([topic]);
+    setIsRefetching(false);
+  }, [refresher, topic]);
+
+  // A query with no data clears its error at each automatic retry, which would flash the skeleton.
+  const isError =
+    query.data === undefined
+      ? query.errorUpdateCount > 0 && !isRefetching
+      : query.isError;
+  return { data: query.data, isError, refetch };
 }

@@ -18,6 +18,6 @@ export function useWatchlist(): ServerData<WatchItem[]> {
     }),
     [edits],
   );
-  const { data, isError } = useQuery({ ...cache.queries.watchlist, select });
-  return useServerData('watchlist', { data: data?.items, isError });
+  const query = useQuery({ ...cache.queries.watchlist, select });
+  return { ...useServerData('watchlist', query), data: query.data?.items };
 }

@@ -7,12 +7,14 @@ interface Dependencies {
   adapters: Adapters;
   alertReconciler: AlertReconciler;
   reportError: ErrorReporter;
+  onPermissionRequested: () => void;
 }
 
 export function createAlertPermissions({
   adapters: { pushGateway },
   alertReconciler,
   reportError,
+  onPermissionRequested,
 }: Dependencies) {
   const store = createStore<{ permissions?: AlertPermissions }>(() => ({}));
 
@@ -28,6 +30,7 @@ export function createAlertPermissions({
     await pushGateway.requestNotificationPermission();
     const { notifications, canScheduleExactAlarms } =
       await refreshPermissions();
+    onPermissionRequested();
     if (notifications === 'granted' && !canScheduleExactAlarms) {
       await pushGateway.openExactAlarmSettings();
     }

@@ -1,12 +1,8 @@
+import { createMutex } from '../../utils';
 import type { Adapters } from '../adapters';
 import type { ServerCache } from '../cache';
 import { readEditedData, type EditQueue } from '../edits';
-import {
-  createMutex,
-  createTimer,
-  type ErrorReporter,
-  type ServerClock,
-} from '../runtime';
+import { createTimer, type ErrorReporter, type ServerClock } from '../runtime';
 import type { SessionState } from '../session';
 import type { Persistence } from '../storage';
 import { createAlertLedger } from './alertLedger';

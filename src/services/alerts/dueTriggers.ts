@@ -19,7 +19,7 @@ export function getNextCheckDelayMs(triggers: Trigger[]): number {
 }
 
 /**
- * Settles each trigger whose grace period has passed. One that the OS no longer lists has fired,
+ * Settles each trigger whose time has passed. One that the OS no longer lists has fired,
  * possibly with no event. One that it still lists is an inexact alarm or was lost to a force stop.
  */
 export async function settleDueTriggers({
@@ -30,11 +30,14 @@ export async function settleDueTriggers({
 }: AlertContext): Promise<void> {
   const dueTriggers = ledger
     .getTriggers()
-    .filter(trigger => getRemainingGraceMs(trigger) <= 0);
+    .filter(trigger => trigger.triggerTimeMs <= Date.now());
   const scheduledIds = await pushGateway.listScheduledAlertIds();
 
   for (const trigger of dueTriggers) {
     if (scheduledIds.includes(trigger.id)) {
+      if (getRemainingGraceMs(trigger) > 0) {
+        continue;
+      }
       await pushGateway.cancelScheduledAlerts([trigger.id]);
       if (isAlertRelevant(trigger, data, clock.getCurrentTimeMs())) {
         await pushGateway.displayAlert(trigger);

@@ -30,7 +30,8 @@ async function cancelObsoleteTriggers(
   // The server stops listing an alert at its time, which can precede the firing on this phone.
   const dueTriggers = triggers.filter(
     trigger =>
-      isTriggerDue(trigger) && isAlertRelevant(trigger, data, currentTimeMs),
+      (isTriggerDue(trigger) || Date.parse(trigger.fireAt) <= currentTimeMs) &&
+      isAlertRelevant(trigger, data, currentTimeMs),
   );
 
   const obsoleteIds = new Set([

@@ -5,7 +5,7 @@ import {
 } from '@tanstack/query-persist-client-core';
 import { QueryClient } from '@tanstack/react-query';
 import type { Api } from '../api';
-import { createMutex, type ErrorReporter } from '../runtime';
+import type { ErrorReporter } from '../runtime';
 import { chunkedStorage } from '../storage';
 import { createQueries } from './queries';
 
@@ -39,7 +39,6 @@ export function createServerCache(api: Api, reportError: ErrorReporter) {
     },
   });
   const persistOptions = { queryClient, persister, buster: FORMAT_VERSION };
-  const storageMutex = createMutex();
 
   /** An unreadable cache is discarded. */
   function restoreCache(): Promise<void> {
@@ -50,20 +49,18 @@ export function createServerCache(api: Api, reportError: ErrorReporter) {
   }
 
   function saveCache(): Promise<void> {
-    return storageMutex.runExclusive(() =>
-      persistQueryClientSave({
-        ...persistOptions,
-        // The default omits a query whose last fetch failed, which is every query when offline.
-        dehydrateOptions: {
-          shouldDehydrateQuery: query => query.state.data !== undefined,
-        },
-      }),
-    );
+    return persistQueryClientSave({
+      ...persistOptions,
+      // The default omits a query whose last fetch failed, which is every query when offline.
+      dehydrateOptions: {
+        shouldDehydrateQuery: query => query.state.data !== undefined,
+      },
+    });
   }
 
-  function clearCache(): Promise<void> {
+  async function clearCache(): Promise<void> {
     queryClient.clear();
-    return storageMutex.runExclusive(async () => persister.removeClient());
+    await persister.removeClient();
   }
 
   return {

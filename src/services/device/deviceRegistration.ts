@@ -1,7 +1,8 @@
 import type { ApiSchemas } from '../../types';
+import { coalesceCalls } from '../../utils';
 import type { Adapters } from '../adapters';
 import { ignoreApiError, type Api, type Credentials } from '../api';
-import { coalesceCalls, type ErrorReporter } from '../runtime';
+import type { ErrorReporter } from '../runtime';
 import type { SessionState } from '../session';
 
 type DeviceReport = ApiSchemas['DeviceUpdateRequest'];

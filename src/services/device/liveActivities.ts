@@ -140,5 +140,17 @@ export function createLiveActivities({
     }
   }
 
-  return { reconcileActivities, clearActivities: () => applySelection([]) };
+  /** Discards an item's earlier dismissal and refusal, because the user has just pinned it. */
+  async function resetActivity(watchItemId: string): Promise<void> {
+    refusalStore.setState(({ itemIds }) => ({
+      itemIds: itemIds.filter(itemId => itemId !== watchItemId),
+    }));
+    await controller.clearDismissal(watchItemId);
+  }
+
+  return {
+    reconcileActivities,
+    resetActivity,
+    clearActivities: () => applySelection([]),
+  };
 }

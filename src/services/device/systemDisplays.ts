@@ -1,4 +1,5 @@
-import { createMutex, type ErrorReporter } from '../runtime';
+import { createMutex } from '../../utils';
+import type { ErrorReporter } from '../runtime';
 import {
   createLiveActivities,
   type LiveActivityDependencies,
@@ -48,5 +49,11 @@ export function createSystemDisplays(dependencies: Dependencies) {
     });
   }
 
-  return { updateDisplays, clearDisplays };
+  function resetActivity(watchItemId: string): Promise<void> {
+    return mutex.runExclusive(() =>
+      liveActivities.resetActivity(watchItemId).catch(reportError),
+    );
+  }
+
+  return { updateDisplays, clearDisplays, resetActivity };
 }

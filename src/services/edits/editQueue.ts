@@ -1,12 +1,14 @@
 import { v4 as generateUuid } from 'uuid';
 import type { AlertPrefsChanges, ItemChanges } from '../../types';
 import type { ServerClock } from '../runtime';
+import type { SessionState } from '../session';
 import type { Persistence } from '../storage';
 import type { Edit, QueuedEdit } from './edit';
 
 interface Dependencies {
   clock: ServerClock;
   persistence: Persistence;
+  sessionState: SessionState;
   onEditQueued: (edit: Edit) => void;
 }
 
@@ -16,6 +18,7 @@ export type EditQueue = ReturnType<typeof createEditQueue>;
 export function createEditQueue({
   clock,
   persistence,
+  sessionState,
   onEditQueued,
 }: Dependencies) {
   const store = persistence.createUserStore<{ edits: QueuedEdit[] }>(
@@ -24,6 +27,10 @@ export function createEditQueue({
   );
 
   function enqueueEdit(edit: Edit): void {
+    // A toast's Undo action can outlive the session.
+    if (!sessionState.isSignedIn()) {
+      return;
+    }
     const { edits } = store.getState();
     // The clock can move backwards, and an edit must still win over the one before it.
     const previousEdit = edits.at(-1);

@@ -5,18 +5,15 @@ import { ignoreApiError, type Api } from '../api';
 import { PUBLISHED_STATUSES } from '../cache';
 import type { Services } from '../composeServices';
 
-function isItemInactive(
-  { cache, clock }: Services,
-  watchItemId: string,
-): boolean {
+function getItemStatus({ cache, clock }: Services, watchItemId: string) {
   const watchlist = cache.queryClient.getQueryState(
     cache.queries.watchlist.queryKey,
   );
   const item = watchlist?.data?.items.find(({ id }) => id === watchItemId);
-  // After a failed fetch, the list can lack an item that the local schedule already has.
-  return item
-    ? hasEnded(item, clock.getCurrentTimeMs())
-    : watchlist?.status === 'success';
+  if (item) {
+    return hasEnded(item, clock.getCurrentTimeMs()) ? 'ended' : 'active';
+  }
+  return watchlist?.status === 'success' ? 'absent' : 'unknown';
 }
 
 /** Reads the pending list first, so that an alert sent between the two requests is still found. */
@@ -55,15 +52,15 @@ export async function handleAlertDelivery(
     return;
   }
 
-  const removeAlertOfInactiveItem = async () => {
-    if (isItemInactive(services, watchItemId)) {
-      await pushGateway.removeDisplayedAlert(alertId);
-    }
-  };
-  await removeAlertOfInactiveItem();
+  if (getItemStatus(services, watchItemId) === 'ended') {
+    await pushGateway.removeDisplayedAlert(alertId);
+  }
   await Promise.all([
     refreshAlertText(services, alertId).catch(ignoreApiError),
     services.refreshDeviceState(),
   ]);
-  await removeAlertOfInactiveItem();
+  // Only a list that was just fetched shows that an item has gone.
+  if (getItemStatus(services, watchItemId) === 'absent') {
+    await pushGateway.removeDisplayedAlert(alertId);
+  }
 }

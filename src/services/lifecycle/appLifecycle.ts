@@ -58,6 +58,11 @@ export function subscribeToAppLifecycle(services: Services): void {
   foregroundStore.subscribe(handleStateChange);
   // Storage can be unreadable in a process that started before the phone's first unlock.
   foregroundStore.subscribe(services.session.restoreSession);
+  services.connectionStore.subscribe(({ isOffline }, previousState) => {
+    if (isOffline && !previousState.isOffline && isActive) {
+      refresher.scheduleRetry();
+    }
+  });
   services.adapters.networkMonitor.subscribeToConnectivity(isConnected => {
     if (isConnected && isActive) {
       startUpdates().catch(reportError);

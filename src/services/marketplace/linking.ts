@@ -3,6 +3,7 @@ import type { MarketplaceLink } from '../../types';
 import type { Adapters } from '../adapters';
 import { ApiError, UPDATE_TOPICS, type Api } from '../api';
 import type { ServerCache } from '../cache';
+import type { SystemDisplays } from '../device';
 import { readQueryParameter } from '../links';
 import type { Refresher } from '../refresh';
 import type { ErrorReporter } from '../runtime';
@@ -37,6 +38,7 @@ interface Dependencies {
   reportError: ErrorReporter;
   sessionState: SessionState;
   sync: Sync;
+  systemDisplays: SystemDisplays;
 }
 
 export function createMarketplaceLinking({
@@ -48,6 +50,7 @@ export function createMarketplaceLinking({
   reportError,
   sessionState,
   sync,
+  systemDisplays,
 }: Dependencies) {
   const store = createStore<LinkingState>(() => ({
     status: 'idle',
@@ -155,6 +158,7 @@ export function createMarketplaceLinking({
       queries.localSchedule.queryKey,
       schedule => schedule && { ...schedule, alerts: [] },
     );
+    await systemDisplays.clearDisplays();
     await refresher.refreshTopics(UPDATE_TOPICS);
   }
 

@@ -1,10 +1,10 @@
+import { coalesceCalls } from '../../utils';
 import type { AlertReconciler } from '../alerts';
 import { ApiError, type Api, type Credentials, type UpdateTopic } from '../api';
 import type { ServerCache } from '../cache';
 import type { RegionalSettingsTracker, SystemDisplays } from '../device';
 import { replayEdits, type EditQueue } from '../edits';
 import {
-  coalesceCalls,
   createBackoff,
   type ErrorReporter,
   type ForegroundStore,
@@ -115,5 +115,5 @@ export function createRefresher(dependencies: Dependencies) {
     return requestRefresh();
   }
 
-  return { refreshTopics, cancelRetry: backoff.cancelRetry };
+  return { refreshTopics, ...backoff };
 }

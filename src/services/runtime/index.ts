@@ -1,4 +1,3 @@
-export { coalesceCalls, createMutex, type Mutex } from './concurrency';
 export { createConnectionStore, type ConnectionStore } from './connectionStore';
 export {
   createErrorReporter,

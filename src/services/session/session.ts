@@ -1,11 +1,8 @@
 import type { ApiSchemas } from '../../types';
+import { coalesceCalls } from '../../utils';
 import { ApiError, ignoreApiError, type Api, type Credentials } from '../api';
 import type { ServerCache } from '../cache';
-import {
-  coalesceCalls,
-  type ErrorReporter,
-  type ServerClock,
-} from '../runtime';
+import { type ErrorReporter, type ServerClock } from '../runtime';
 import type { Persistence } from '../storage';
 import type { SessionState } from './sessionState';
 
@@ -86,6 +83,7 @@ export function createSession({
   });
 
   async function signOut(): Promise<void> {
+    // The request takes the token at once, and the sign-out does not wait for its response.
     api.auth.signOut().catch(ignoreApiError);
     await endSession();
   }

@@ -1,3 +1,4 @@
+import { createMutex } from '../../utils';
 import { database } from './database';
 
 // Android cannot read an SQLite row above 2 MB, and a UTF-16 code unit takes up to 3 bytes.
@@ -28,32 +29,40 @@ async function readChunkKeys(key: string): Promise<string[]> {
   return Array.from({ length }, (_, index) => getChunkKey(key, index));
 }
 
+async function readValue(key: string): Promise<string | null> {
+  const chunkKeys = await readChunkKeys(key);
+  const chunks = await Promise.all(
+    chunkKeys.map(chunkKey => database.getItem(chunkKey)),
+  );
+  return chunks.length > 0 ? chunks.join('') : null;
+}
+
+async function writeValue(key: string, value: string): Promise<void> {
+  const chunks = splitIntoChunks(value);
+  await database.setMany({
+    [key]: String(chunks.length),
+    ...Object.fromEntries(
+      chunks.map((chunk, index) => [getChunkKey(key, index), chunk]),
+    ),
+  });
+}
+
+/** Also removes the chunks that remain from an earlier, longer value. */
+async function removeValue(key: string): Promise<void> {
+  const storedKeys = await database.getAllKeys();
+  await database.removeMany([
+    key,
+    ...storedKeys.filter(storedKey => storedKey.startsWith(`${key}/`)),
+  ]);
+}
+
+// The native module can commit concurrent writes in any order.
+const writeMutex = createMutex();
+
 /** Stores a value of any size: the row `key` holds the chunk count, and each chunk has a row. */
 export const chunkedStorage = {
-  async getItem(key: string): Promise<string | null> {
-    const chunkKeys = await readChunkKeys(key);
-    const chunks = await Promise.all(
-      chunkKeys.map(chunkKey => database.getItem(chunkKey)),
-    );
-    return chunks.length > 0 ? chunks.join('') : null;
-  },
-
-  async setItem(key: string, value: string): Promise<void> {
-    const chunks = splitIntoChunks(value);
-    await database.setMany({
-      [key]: String(chunks.length),
-      ...Object.fromEntries(
-        chunks.map((chunk, index) => [getChunkKey(key, index), chunk]),
-      ),
-    });
-  },
-
-  /** Also removes the chunks that remain from an earlier, longer value. */
-  async removeItem(key: string): Promise<void> {
-    const storedKeys = await database.getAllKeys();
-    await database.removeMany([
-      key,
-      ...storedKeys.filter(storedKey => storedKey.startsWith(`${key}/`)),
-    ]);
-  },
+  getItem: readValue,
+  setItem: (key: string, value: string) =>
+    writeMutex.runExclusive(() => writeValue(key, value)),
+  removeItem: (key: string) => writeMutex.runExclusive(() => removeValue(key)),
 };

@@ -4,7 +4,7 @@ import {
   persist,
   type StateStorage,
 } from 'zustand/middleware';
-import { database } from './database';
+import { chunkedStorage } from './chunkedStorage';
 
 // Increment this, and give `persist` a `migrate` function, when a store's shape changes.
 const FORMAT_VERSION = 1;
@@ -16,24 +16,31 @@ export function createPersistence(reportError: (error: unknown) => void) {
   const restoreFunctions: (() => Promise<void>)[] = [];
   const resetFunctions: (() => unknown)[] = [];
   const stateStorage: StateStorage = {
-    getItem: name => database.getItem(name),
-    setItem: (name, value) => database.setItem(name, value).catch(reportError),
-    removeItem: name => database.removeItem(name),
+    ...chunkedStorage,
+    setItem: (name, value) =>
+      chunkedStorage.setItem(name, value).catch(reportError),
   };
 
   function createPersistedStore<State>(name: string, initialState: State) {
+    let hydrationError: unknown;
     const store = createStore<State>()(
       persist(() => initialState, {
         name,
         version: FORMAT_VERSION,
         storage: createJSONStorage(() => stateStorage),
         skipHydration: true,
+        onRehydrateStorage: () => (_state, error) => {
+          hydrationError = error;
+        },
       }),
     );
     restoreFunctions.push(async () => {
       await store.persist.rehydrate();
-      if (!store.persist.hasHydrated()) {
-        throw new Error(`The persisted store "${name}" could not be read`);
+      // A failed read can succeed later, whereas malformed JSON would block every start.
+      if (hydrationError instanceof SyntaxError) {
+        reportError(hydrationError);
+      } else if (hydrationError) {
+        throw hydrationError;
       }
     });
     return store;

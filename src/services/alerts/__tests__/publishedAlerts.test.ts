@@ -1,0 +1,140 @@
+import { createAlert, getTimeFromStart } from '../../../../test/headless';
+import {
+  advanceUntil,
+  COUNTDOWN_ALERT,
+  startAlertScenario,
+} from './alertScenario';
+
+function createSentAlert(overrides) {
+  const sentAt = getTimeFromStart();
+  return createAlert({
+    id: 'target-1',
+    watchItemId: 'item-1',
+    kind: 'target',
+    offsetMinutes: null,
+    status: 'sent',
+    fireAt: sentAt,
+    sentAt,
+    ...overrides,
+  });
+}
+
+/** Returns the ids that a background task presents at `time` when the server lists `alerts`. */
+async function runBackgroundTask(alerts, time = '01:15:00') {
+  const scenario = await startAlertScenario({ data: { localAlerts: [] } });
+  await scenario.restartApp('background');
+  scenario.server.data.alerts = alerts;
+  await advanceUntil(time);
+  await scenario.adapters.backgroundScheduler.runTask();
+  return scenario.getPresentedIds();
+}
+
+it('displays a sent alert on an update from the socket', async () => {
+  const { getPresentedIds, markAlertSent } = await startAlertScenario();
+
+  await markAlertSent(createSentAlert());
+
+  expect(getPresentedIds()).toEqual(['target-1']);
+});
+
+it('does not display an alert again after a restart', async () => {
+  const { getPresentedIds, restartApp } = await startAlertScenario({
+    data: { alerts: [createSentAlert()] },
+  });
+
+  await restartApp();
+
+  expect(getPresentedIds()).toEqual(['target-1']);
+});
+
+it('displays an alert at the next refresh when the OS rejected it', async () => {
+  const { getPresentedIds, markAlertSent, pushGateway, services } =
+    await startAlertScenario();
+  jest
+    .spyOn(pushGateway, 'displayAlert')
+    .mockRejectedValueOnce(new Error('Display rejected'));
+  await markAlertSent(createSentAlert());
+
+  await services.refreshDeviceState();
+
+  expect(getPresentedIds()).toEqual(['target-1']);
+});
+
+it('displays missed alerts oldest first', async () => {
+  const alerts = [
+    createSentAlert({ id: 'newer' }),
+    createSentAlert({ id: 'older' }),
+  ];
+
+  expect(await runBackgroundTask(alerts)).toEqual(['older', 'newer']);
+});
+
+it.each([
+  ['has no item', { kind: 'reconnect', watchItemId: null }],
+  ['failed on another phone', { status: 'failed', sentAt: null }],
+])('displays an alert that %s', async (_, overrides) => {
+  expect(await runBackgroundTask([createSentAlert(overrides)])).toEqual([
+    'target-1',
+  ]);
+});
+
+it.each([
+  [
+    'from before the sign-in',
+    { sentAt: getTimeFromStart({ seconds: -1 }) },
+    '01:15:00',
+  ],
+  [
+    'whose item has left the watchlist',
+    { watchItemId: 'removed-item' },
+    '01:15:00',
+  ],
+  ['whose auction has ended', {}, '01:20:00'],
+])('skips an alert %s', async (_, overrides, time) => {
+  expect(await runBackgroundTask([createSentAlert(overrides)], time)).toEqual(
+    [],
+  );
+});
+
+it.each([
+  ['01:07:00', ['alert-1']],
+  ['01:07:01', []],
+])(
+  'at %s, a countdown alert of 01:05:00 with no trigger presents %j',
+  async (time, expectedIds) => {
+    const alert = {
+      ...COUNTDOWN_ALERT,
+      status: 'sent',
+      sentAt: COUNTDOWN_ALERT.fireAt,
+    };
+
+    expect(await runBackgroundTask([alert], time)).toEqual(expectedIds);
+  },
+);
+
+it('leaves sent alerts to push when push is enabled', async () => {
+  const { getPresentedIds } = await startAlertScenario({
+    data: { alerts: [createSentAlert()], isPushEnabled: true },
+  });
+
+  expect(getPresentedIds()).toEqual([]);
+});
+
+it('does not display a pushed alert after push has become unavailable', async () => {
+  const { getPresentedIds, server, services } = await startAlertScenario({
+    data: { alerts: [createSentAlert()], isPushEnabled: true },
+  });
+  server.data.isPushEnabled = false;
+
+  await services.refreshDeviceState();
+
+  expect(getPresentedIds()).toEqual([]);
+});
+
+it('displays the test alert', async () => {
+  const { pushGateway, services } = await startAlertScenario();
+
+  await services.sendTestAlert();
+
+  expect(pushGateway.presentedAlerts).toMatchObject([{ title: 'Test alert' }]);
+});

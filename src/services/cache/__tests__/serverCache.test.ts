@@ -1,0 +1,78 @@
+import {
+  createTestServices,
+  createWatchItem,
+  getTimeFromStart,
+} from '../../../../test/headless';
+import { chunkedStorage } from '../../storage';
+
+const data = { items: [createWatchItem({ title: '1952 Mantle' })] };
+
+function getCachedItems({ cache }) {
+  return cache.queryClient.getQueryData(cache.queries.watchlist.queryKey)
+    ?.items;
+}
+
+it('restores the watchlist on an offline start 60 days later', async () => {
+  const { restartApp, setOffline } = await createTestServices({ data });
+  await setOffline(true);
+  jest.setSystemTime(Date.parse(getTimeFromStart({ days: 60 })));
+
+  expect(getCachedItems(await restartApp())).toMatchObject([
+    { title: '1952 Mantle' },
+  ]);
+});
+
+it('keeps the stored watchlist after a start on which every fetch failed', async () => {
+  const { restartApp, setOffline } = await createTestServices({ data });
+  await setOffline(true);
+  await restartApp();
+
+  expect(getCachedItems(await restartApp())).toMatchObject([
+    { title: '1952 Mantle' },
+  ]);
+});
+
+it('restores 10,000 items', async () => {
+  const items = Array.from({ length: 10_000 }, () => createWatchItem());
+  const { restartApp, setOffline } = await createTestServices({
+    data: { items },
+  });
+  await setOffline(true);
+
+  expect(getCachedItems(await restartApp())).toHaveLength(10_000);
+});
+
+it('discards a cache of another format version', async () => {
+  const { restartApp, setOffline } = await createTestServices({ data });
+  await setOffline(true);
+  const storedCache = JSON.parse(await chunkedStorage.getItem('queryCache'));
+  await chunkedStorage.setItem(
+    'queryCache',
+    JSON.stringify({ ...storedCache, buster: '0' }),
+  );
+
+  expect(getCachedItems(await restartApp())).toBeUndefined();
+});
+
+it('sends the stored ETag after a restart', async () => {
+  const { restartApp, server } = await createTestServices({ data });
+  server.requests = [];
+
+  await restartApp();
+
+  expect(
+    server.getRequests('GET /watchlist')[0].headers['If-None-Match'],
+  ).toMatch(/^"\w+"$/);
+});
+
+it('keeps the cached items after a 304', async () => {
+  const { services } = await createTestServices({ data });
+
+  await services.refreshDeviceState();
+
+  const { queryClient, queries } = services.cache;
+  expect(queryClient.getQueryState(queries.watchlist.queryKey)).toMatchObject({
+    status: 'success',
+    data: { items: [{ title: '1952 Mantle' }] },
+  });
+});
