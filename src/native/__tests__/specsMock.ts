@@ -1,0 +1,18 @@
+export const NativeDeviceModule = {
+  isFirebaseConfigured: jest.fn(() => false),
+  writeWidgetSnapshot: jest.fn(),
+  clearWidgetSnapshot: jest.fn(),
+  getActivityStateJson: jest.fn(),
+  startActivity: jest.fn(),
+  updateActivity: jest.fn(),
+  endActivity: jest.fn(),
+  clearActivityDismissal: jest.fn(),
+  observeActivityState: jest.fn(),
+  onActivityStateChange: jest.fn(),
+  getSceneUrl: jest.fn(async () => null),
+  requestPushRegistrationJson: jest.fn(async () => 'null'),
+  setPushAccepted: jest.fn(),
+  recordScheduledAlert: jest.fn(async () => true),
+  recordDisplayedAlert: jest.fn(async () => true),
+  deleteAlertRecords: jest.fn(),
+};

@@ -1,0 +1,13 @@
+export { readAppConfig } from './appConfig';
+export { authBrowser } from './authBrowser';
+export { createBackgroundScheduler } from './backgroundScheduler';
+export { createCrashReporter } from './crashReporter';
+export { haptics } from './haptics';
+export { imagePicker } from './imagePicker';
+export { createLinkHandler } from './linkHandler';
+export { liveActivityController } from './liveActivityController';
+export { createNativeAdapters } from './nativeAdapters';
+export { createNetworkMonitor } from './networkMonitor';
+export { regionalSettingsReader } from './regionalSettingsReader';
+export { tokenStore } from './tokenStore';
+export { widgetStore } from './widgetStore';

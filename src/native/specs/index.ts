@@ -1,0 +1,1 @@
+export { NativeDeviceModule, type Spec } from './NativeDeviceModule';

@@ -1,0 +1,7 @@
+export {
+  PICKER_TIME_ZONE,
+  formatPickerDate,
+  parsePickerDate,
+} from './pickerDate';
+export { TimePickerDialog } from './TimePickerDialog';
+export { TimePickerSheet } from './TimePickerSheet';
