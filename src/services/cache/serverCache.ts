@@ -1,7 +1,7 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
+  type Persister,
 } from '@tanstack/query-persist-client-core';
 import { QueryClient } from '@tanstack/react-query';
 import type { Api } from '../api';
@@ -11,6 +11,18 @@ import { createQueries } from './queries';
 
 // Increment this when a cached response changes incompatibly. An older cache is then refetched.
 const FORMAT_VERSION = '1';
+const STORAGE_KEY = 'queryCache';
+
+// TanStack's AsyncStorage persister throttles with timers, which stop in a background process.
+const persister: Persister = {
+  persistClient: client =>
+    chunkedStorage.setItem(STORAGE_KEY, JSON.stringify(client)),
+  async restoreClient() {
+    const storedJson = await chunkedStorage.getItem(STORAGE_KEY);
+    return storedJson ? JSON.parse(storedJson) : undefined;
+  },
+  removeClient: () => chunkedStorage.removeItem(STORAGE_KEY),
+};
 
 export type ServerCache = ReturnType<typeof createServerCache>;
 
@@ -26,16 +38,6 @@ export function createServerCache(api: Api, reportError: ErrorReporter) {
         refetchOnWindowFocus: false,
         retry: false,
       },
-    },
-  });
-  const persister = createAsyncStoragePersister({
-    storage: chunkedStorage,
-    key: 'queryCache',
-    // A background process can be suspended before a throttled write runs.
-    throttleTime: 0,
-    retry: ({ error }) => {
-      reportError(error);
-      return undefined;
     },
   });
   const persistOptions = { queryClient, persister, buster: FORMAT_VERSION };
@@ -55,7 +57,7 @@ export function createServerCache(api: Api, reportError: ErrorReporter) {
       dehydrateOptions: {
         shouldDehydrateQuery: query => query.state.data !== undefined,
       },
-    });
+    }).catch(reportError);
   }
 
   async function clearCache(): Promise<void> {

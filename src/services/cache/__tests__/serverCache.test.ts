@@ -32,6 +32,17 @@ it('keeps the stored watchlist after a start on which every fetch failed', async
   ]);
 });
 
+it('stores a refresh after the device clock was set back', async () => {
+  const { restartApp, server, services } = await createTestServices();
+  jest.setSystemTime(Date.parse(getTimeFromStart({ hours: -1 })));
+  server.data.items = data.items;
+
+  await services.refreshDeviceState();
+  server.isReachable = false;
+
+  expect(getCachedItems(await restartApp())).toHaveLength(1);
+});
+
 it('restores 10,000 items', async () => {
   const items = Array.from({ length: 10_000 }, () => createWatchItem());
   const { restartApp, setOffline } = await createTestServices({

@@ -40,6 +40,15 @@ it('sends only the changed fields, with the server-corrected edit time', async (
   );
 });
 
+it('ignores an edit made after the sign-out', async () => {
+  const { services } = await createTestServices({ data });
+  await services.session.signOut();
+
+  services.editQueue.editPrefs({ enabled: false });
+
+  expect(services.editQueue.store.getState().edits).toEqual([]);
+});
+
 describe('offline edits', () => {
   it('are replayed in order on reconnect', async () => {
     const { server, services, setOffline } = await createTestServices({ data });
