@@ -66,7 +66,7 @@ export function ItemDetailScreen({
           />
         )}
         <KeyFiguresCard item={item} locale={locale} />
-        <ItemTiles item={item} locale={locale} />
+        <ItemTiles item={item} />
         {item.state === 'active' && (
           <ItemSettingsSection
             item={item}

@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useToast } from '../../contexts';
@@ -80,8 +79,7 @@ export function OffsetChips({
       <ChipGroup label="Reminders">
         {chips}
         <Chip
-          icon={Plus}
-          label="Add"
+          label={suggestedOffsetsMinutes ? '+' : '+ Add'}
           accessibilityLabel="Add a reminder"
           onPress={handleAddPress}
         />

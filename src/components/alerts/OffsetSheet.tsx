@@ -50,8 +50,14 @@ export function OffsetSheet({
   }
 
   return (
-    <Sheet isVisible={isVisible} title="Add a reminder" onClose={onClose}>
+    <Sheet
+      isVisible={isVisible}
+      title="Add a reminder"
+      onShow={() => form.setFocus('text')}
+      onClose={onClose}
+    >
       <TextField
+        ref={field.ref}
         label="Time before the end"
         hint="From 1 minute to 48 hours"
         error={fieldState.error?.message}
@@ -59,7 +65,7 @@ export function OffsetSheet({
         onChangeText={field.onChange}
         onSubmitEditing={() => handleSubmit()}
         inputMode="decimal"
-        autoFocus
+
         trailing={
           <View style={styles.units}>
             <ChipGroup role="radiogroup" label="Unit">

@@ -1,39 +1,32 @@
 import { useDateFormats } from '../../hooks/watchlist';
 import type { WatchItem } from '../../types';
-import { describeShipping, getEndedTimeMs } from '../../utils';
+import { getEndedTimeMs } from '../../utils';
 import { Tile } from '../common';
 import { TileRow } from '../watchlist';
 
 interface ItemTilesProps {
   item: WatchItem;
-  locale: string;
 }
 
-export function ItemTiles({ item, locale }: ItemTilesProps) {
+export function ItemTiles({ item }: ItemTilesProps) {
   const { formatDayAndTime } = useDateFormats();
-  const { shippingText, totalText } = describeShipping(item, locale);
-  const isActive = item.state === 'active';
-  const scheduledEndTimeMs =
-    item.endTime === null ? null : Date.parse(item.endTime);
-  const endTimeMs = isActive ? scheduledEndTimeMs : getEndedTimeMs(item);
+  const scheduledEnd =
+    item.endTime === null
+      ? 'No end time'
+      : formatDayAndTime(Date.parse(item.endTime));
 
   return (
-    <>
-      {endTimeMs !== null && (
-        <TileRow>
-          <Tile
-            label={isActive ? 'Ends' : 'End time'}
-            value={formatDayAndTime(endTimeMs)}
-          />
-          {item.listingType !== 'fixed' && (
-            <Tile label="Bids" value={String(item.bidCount)} />
-          )}
-        </TileRow>
+    <TileRow>
+      {item.state === 'active' ? (
+        <Tile label="Ends" value={scheduledEnd} />
+      ) : (
+        <Tile label="End time" value={formatDayAndTime(getEndedTimeMs(item))} />
       )}
-      <TileRow>
-        <Tile label="Shipping" value={shippingText} />
-        <Tile label="Total" value={totalText} />
-      </TileRow>
-    </>
+      {item.listingType === 'fixed' ? (
+        <Tile label="Format" value="Buy It Now" />
+      ) : (
+        <Tile label="Bids" value={String(item.bidCount)} />
+      )}
+    </TileRow>
   );
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config';
 import { useDateFormats } from '../../hooks/watchlist';
 import type { WatchItem } from '../../types';
-import { formatMoney } from '../../utils';
+import { describeShipping, formatMoney } from '../../utils';
 import { AppText, Card } from '../common';
 import { BidStatusPill, TargetBadge } from '../watchlist';
 import { CountdownFigure } from './CountdownFigure';
@@ -29,11 +29,10 @@ function getPriceLabel(item: WatchItem): string {
 export function KeyFiguresCard({ item, locale }: KeyFiguresCardProps) {
   const { formatTimeInSentence } = useDateFormats();
   const isActive = item.state === 'active';
-  const bidStatus = isActive ? item.bidStatus : null;
 
   return (
     <Card isPadded style={styles.card}>
-      <View style={[styles.row, styles.figures]}>
+      <View style={styles.row}>
         <KeyFigure
           label={getPriceLabel(item)}
           value={formatMoney(item.currentPrice, item.currency, locale)}
@@ -46,12 +45,15 @@ export function KeyFiguresCard({ item, locale }: KeyFiguresCardProps) {
           <KeyFigure label="Status" value="Ended" tone="muted" isTrailing />
         )}
       </View>
-      {(bidStatus !== null || item.targetPrice !== null) && (
-        <View style={styles.row}>
-          <BidStatusPill bidStatus={bidStatus} />
+      <View style={styles.row}>
+        <AppText variant="caption" tone="muted">
+          {describeShipping(item, locale)}
+        </AppText>
+        <View style={styles.pills}>
+          {isActive && <BidStatusPill bidStatus={item.bidStatus} />}
           <TargetBadge item={item} locale={locale} />
         </View>
-      )}
+      </View>
       {item.priceLastSeenAt !== null && (
         <AppText variant="caption" tone="muted">
           {`eBay hasn’t confirmed this price since ${formatTimeInSentence(Date.parse(item.priceLastSeenAt))}`}
@@ -63,6 +65,12 @@ export function KeyFiguresCard({ item, locale }: KeyFiguresCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  figures: { justifyContent: 'space-between' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  pills: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

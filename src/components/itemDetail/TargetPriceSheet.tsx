@@ -41,8 +41,14 @@ export function TargetPriceSheet({
   });
 
   return (
-    <Sheet isVisible={isVisible} title="Target price" onClose={onClose}>
+    <Sheet
+      isVisible={isVisible}
+      title="Target price"
+      onShow={() => form.setFocus('text')}
+      onClose={onClose}
+    >
       <TextField
+        ref={field.ref}
         label={`Alert me at or under (${item.currency})`}
         hint={`The price is ${currentPrice} now, before shipping.`}
         error={fieldState.error?.message}
@@ -50,7 +56,7 @@ export function TargetPriceSheet({
         onChangeText={field.onChange}
         onSubmitEditing={() => handleSubmit()}
         inputMode="decimal"
-        autoFocus
+
         selectTextOnFocus
       />
       <View style={styles.buttons}>
@@ -69,6 +75,6 @@ export function TargetPriceSheet({
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, minWidth: '45%' },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flex: 1 },
 });

@@ -14,9 +14,8 @@ interface AlertBellProps {
 export function AlertBell({ item, onPress }: AlertBellProps) {
   return (
     <RowPressable
-      role="switch"
-      accessibilityLabel={`Alerts for ${item.title}`}
-      isChecked={item.alertsEnabled}
+      accessibilityLabel={`Turn alerts ${item.alertsEnabled ? 'off' : 'on'} for ${item.title}`}
+
       onPress={onPress}
       style={styles.target}
     >

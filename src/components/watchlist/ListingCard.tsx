@@ -62,11 +62,10 @@ const styles = StyleSheet.create({
   image: {
     width: IMAGE_SIZE,
     height: IMAGE_SIZE,
-    padding: spacing.xs,
     borderRadius: radii.control,
   },
   compactImage: { width: COMPACT_IMAGE_WIDTH },
-  content: { flex: 1, justifyContent: 'space-between', gap: 2 },
+  content: { flex: 1, justifyContent: 'space-between', gap: 3 },
   besideCornerButton: { paddingEnd: 36 },
   line: {
     flexDirection: 'row',

@@ -9,7 +9,7 @@ import {
 } from 'react-native';
 import { colors } from '../../config';
 
-const BACKDROP_BLUR_RADII = { thumbnail: 12, hero: 40 };
+const BACKDROP_BLUR_RADII = { thumbnail: 16, hero: 60 };
 const FALLBACK_ICON_SIZES = { thumbnail: 28, hero: 64 };
 
 interface ListingImageProps {
@@ -58,7 +58,7 @@ export function ListingImage({ url, variant, style }: ListingImageProps) {
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', backgroundColor: colors.background },
-  backdrop: { opacity: 0.4, transform: [{ scale: 1.3 }] },
+  backdrop: { opacity: 0.35, transform: [{ scale: 1.1 }] },
   picture: { flex: 1 },
   fallback: {
     alignItems: 'center',

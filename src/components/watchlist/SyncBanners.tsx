@@ -20,7 +20,7 @@ export function SyncBanners({
 }: SyncBannersProps) {
   const isDisconnected =
     link?.status === 'expired' || link?.status === 'revoked';
-  const hasSyncError = link?.status === 'active' && link.lastSyncError !== null;
+  const syncError = link?.status === 'active' ? link.lastSyncError : null;
 
   return (
     <>
@@ -33,12 +33,12 @@ export function SyncBanners({
           action={{ label: 'Reconnect', onPress: onReconnect }}
         />
       )}
-      {hasSyncError && !connection.isOffline && (
+      {syncError !== null && !connection.isOffline && (
         <Banner
           tone="warning"
           icon={CloudAlert}
-          title="Couldn’t sync with eBay"
-          message={`${subject} may be out of date. We’ll keep trying.`}
+          title={`${subject} may be out of date`}
+          message={syncError}
         />
       )}
       <OfflineBanner {...connection} />

@@ -52,8 +52,7 @@ export const WatchItemRow = memo(function WatchItemRowContent({
       onSwipe={() => onToggleAlerts(item)}
     >
       <RowPressable
-        role={isSelecting ? 'checkbox' : 'button'}
-        isChecked={isSelected}
+        isSelected={isSelected}
         accessibilityActions={accessibilityActions}
         onAccessibilityAction={handleAccessibilityAction}
         onPress={() => onPress(item.id)}

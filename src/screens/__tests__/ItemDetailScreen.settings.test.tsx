@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createAlertPrefs, enterText, pressButton } from '../../../test';
-import { pressControl, renderItemDetail } from './watchlistHelpers';
+import { getRow, pressControl, renderItemDetail } from './watchlistHelpers';
 
 const TARGET_FIELD_LABEL = 'Alert me at or under (USD)';
 const TARGET = { targetPrice: '50.00', targetCurrency: 'USD' };
@@ -86,9 +86,7 @@ describe('the target price', () => {
 
     await pressButton('Back');
 
-    expect(
-      screen.getByRole('button', { name: /Chrome Rookie/ }),
-    ).toHaveTextContent(/Under \$50/);
+    expect(getRow('Chrome Rookie')).toHaveTextContent(/Under \$50/);
   });
 });
 

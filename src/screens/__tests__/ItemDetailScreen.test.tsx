@@ -17,7 +17,9 @@ const LISTING_URL =
   'https://www.ebay.com/itm/110001?mkevt=1&mkcid=1&campid=5338000000';
 
 async function openItemLink({ adapters }: RenderedApp, itemId: string) {
-  await act(() => adapters.linkHandler.openDeepLink(`goingtwice://item/${itemId}`));
+  await act(() =>
+    adapters.linkHandler.openDeepLink(`goingtwice://item/${itemId}`),
+  );
   await advanceTime();
 }
 
@@ -39,8 +41,7 @@ describe('the item detail', () => {
       '49m 00s',
       'Today, 7:49 PM',
       '31',
-      '$4.95',
-      '$416.95',
+      '$4.95 shipping · $416.95 total',
     ]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }

@@ -10,11 +10,10 @@ import {
   createPermissionOptions,
   getPermissionCalls,
   getRow,
-  pressControl,
   renderWatchlist,
 } from './watchlistHelpers';
 
-const BELL_NAME = 'Alerts for Card A';
+const BELL_NAME = /^Turn alerts/;
 
 async function fireRowEvent(eventName: string, event?: object) {
   fireEvent(getRow('Card A'), eventName, event);
@@ -22,7 +21,7 @@ async function fireRowEvent(eventName: string, event?: object) {
 }
 
 describe.each([
-  ['the bell', () => pressControl('switch', BELL_NAME)],
+  ['the bell', () => pressButton(BELL_NAME)],
   ['a swipe', () => fireRowEvent('swipeableWillOpen')],
   [
     'the accessibility action',
@@ -32,7 +31,10 @@ describe.each([
       }),
   ],
 ])('toggling alerts with %s', (_description, toggleAlerts) => {
-  it.each([true, false])('inverts alertsEnabled: %s', async alertsEnabled => {
+  it.each([
+    [true, 'Turn alerts on for Card A'],
+    [false, 'Turn alerts off for Card A'],
+  ])('inverts alertsEnabled: %s', async (alertsEnabled, expectedBellName) => {
     const { server } = await renderWatchlist([
       { title: 'Card A', alertsEnabled },
     ]);
@@ -40,7 +42,7 @@ describe.each([
     await toggleAlerts();
 
     expect(
-      screen.getByRole('switch', { name: BELL_NAME, checked: !alertsEnabled }),
+      screen.getByRole('button', { name: expectedBellName }),
     ).toBeOnTheScreen();
     expect(server.data.items).toMatchObject([
       { alertsEnabled: !alertsEnabled },
@@ -52,7 +54,7 @@ describe('after alerts were toggled', () => {
   it('confirms with a haptic and a toast', async () => {
     const { adapters } = await renderWatchlist([{ title: 'Card A' }]);
 
-    await pressControl('switch', BELL_NAME);
+    await pressButton(BELL_NAME);
 
     expect(adapters.haptics.impactCount).toBe(1);
     expect(screen.getByText('Alerts off for this item')).toBeOnTheScreen();
@@ -60,11 +62,13 @@ describe('after alerts were toggled', () => {
 
   it('restores the setting with Undo', async () => {
     const { server } = await renderWatchlist([{ title: 'Card A' }]);
-    await pressControl('switch', BELL_NAME);
+    await pressButton(BELL_NAME);
 
     await pressButton('Undo');
 
-    expect(screen.getByRole('switch', { name: BELL_NAME })).toBeChecked();
+    expect(
+      screen.getByLabelText('Turn alerts off for Card A'),
+    ).toBeOnTheScreen();
     expect(server.data.items).toMatchObject([{ alertsEnabled: true }]);
   });
 });
@@ -91,7 +95,7 @@ describe('the permission request', () => {
           notifications: 'undetermined',
           canScheduleExactAlarms: true,
         };
-        server.delayRoute('POST /sync', 5000);
+        server.failRoute('POST /sync', { status: 502 });
       },
     });
 

@@ -77,7 +77,7 @@ describe('a watchlist of 4,000 items', () => {
     fireEvent(getRow('Card 0.'), 'longPress');
     renderSpy.mockClear();
 
-    await pressControl('checkbox', /Card 3\./);
+    await pressControl('button', /^Card 3\./);
 
     expect(getRenderedTitles()).toEqual(['Card 3.']);
   });
@@ -102,6 +102,8 @@ describe('a watchlist of 4,000 items', () => {
     await scrollList(200_000);
 
     expect(screen.getByText('1 selected')).toBeOnTheScreen();
-    expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
+    expect(
+      screen.queryByRole('button', { name: /Card/, selected: true }),
+    ).toBeNull();
   });
 });

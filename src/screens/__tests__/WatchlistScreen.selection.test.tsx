@@ -27,8 +27,8 @@ describe('selecting items', () => {
     await longPressRow('Chrome Auto');
 
     expect(screen.getByText('1 selected')).toBeOnTheScreen();
-    expect(getRow('Chrome Auto')).toBeChecked();
-    expect(getRow('Prizm Rookie')).not.toBeChecked();
+    expect(getRow('Chrome Auto')).toBeSelected();
+    expect(getRow('Prizm Rookie')).not.toBeSelected();
   });
 
   it('starts with the accessibility action', async () => {
@@ -38,14 +38,14 @@ describe('selecting items', () => {
       nativeEvent: { actionName: 'select' },
     });
 
-    expect(getRow('Chrome Auto')).toBeChecked();
+    expect(getRow('Chrome Auto')).toBeSelected();
   });
 
   it('adds a pressed row', async () => {
     await renderWatchlist(ITEMS);
     await longPressRow('Chrome Auto');
 
-    await pressControl('checkbox', /Prizm Rookie/);
+    await pressButton(/^Prizm Rookie/);
 
     expect(screen.getByText('2 selected')).toBeOnTheScreen();
   });
@@ -54,7 +54,7 @@ describe('selecting items', () => {
     await renderWatchlist(ITEMS);
     await longPressRow('Chrome Auto');
 
-    await pressControl('checkbox', /Chrome Auto/);
+    await pressButton(/^Chrome Auto/);
 
     expect(screen.getByRole('button', { name: 'Alerts off' })).toBeDisabled();
   });
@@ -85,7 +85,7 @@ describe('selecting items', () => {
 
     await pressButton('Cancel selection');
 
-    expect(screen.queryAllByRole('checkbox')).toHaveLength(0);
+    expect(screen.queryByText(/selected$/)).toBeNull();
   });
 
   it('ends with the hardware back button, before the search does', async () => {
@@ -96,7 +96,7 @@ describe('selecting items', () => {
 
     await pressHardwareBack();
 
-    expect(screen.queryAllByRole('checkbox')).toHaveLength(0);
+    expect(screen.queryByText(/selected$/)).toBeNull();
     expect(screen.getByLabelText('Search by title')).toBeOnTheScreen();
   });
 });

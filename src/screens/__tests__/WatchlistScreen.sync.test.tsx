@@ -9,7 +9,6 @@ import {
 } from '../../../test';
 import {
   getListTexts,
-  pressControl,
   pullToRefresh,
   renderWatchlist,
 } from './watchlistHelpers';
@@ -103,7 +102,7 @@ describe('syncing the watchlist', () => {
     server.publishUpdate('account');
     await advanceTime();
 
-    expect(screen.getByText('Couldn’t sync with eBay')).toBeOnTheScreen();
+    expect(screen.getByText('eBay timed out.')).toBeOnTheScreen();
   });
 });
 
@@ -150,8 +149,8 @@ describe('the watchlist offline', () => {
     const { setOffline } = await renderWatchlist(ITEMS);
     await setOffline(true);
 
-    await pressControl('switch', 'Alerts for Card A');
-    await pressControl('switch', 'Alerts for Card B');
+    await pressButton('Turn alerts off for Card A');
+    await pressButton('Turn alerts off for Card B');
 
     expect(
       screen.getByText('You’re offline. 2 changes will sync later.'),

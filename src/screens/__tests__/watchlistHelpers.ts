@@ -32,12 +32,12 @@ export async function renderItemDetail(
     [{ ...item, title: 'Chrome Rookie' }],
     options,
   );
-  await pressControl('button', /Chrome Rookie/);
+  await pressControl('button', /^Chrome Rookie/);
   return app;
 }
 
 export function getRow(title: string) {
-  return screen.getByRole(/button|checkbox/, { name: new RegExp(title) });
+  return screen.getByRole('button', { name: new RegExp(`^${title}`) });
 }
 
 export function getRowQueries(title: string) {
