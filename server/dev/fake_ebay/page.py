@@ -7,9 +7,10 @@ body { margin: 0; background: #f5f5f7; color: #19191c; font: 16px/1.45 system-ui
 header { padding: 14px 20px; background: #fff; border-bottom: 1px solid #ddd; font-weight: 700 }
 main { max-width: 420px; margin: 0 auto; padding: 20px }
 h1 { font-size: 22px; line-height: 1.25; overflow-wrap: anywhere }
+h2 { font-size: 17px }
 p { color: #55555c }
 strong { color: #19191c; font-size: 26px }
-img { display: block; width: 70%; margin: 0 auto; border-radius: 16px }
+img { display: block; width: 60%; margin: 0 auto }
 button { width: 100%; min-height: 50px; margin-top: 12px; border: 1px solid #1558d6;
   border-radius: 25px; background: #1558d6; color: #fff; font: inherit; font-weight: 600 }
 button.secondary { background: none; color: #1558d6 }

@@ -1,4 +1,4 @@
-"""Draws a listing picture: a trading card in a grading slab, on a tinted background."""
+"""Draws a listing picture: a trading card in a grading slab, on a transparent background."""
 
 import re
 import textwrap
@@ -7,15 +7,15 @@ from io import BytesIO
 from pathlib import Path
 from typing import NamedTuple
 
-from PIL import Image, ImageDraw, ImageFilter, ImageFont, ImageOps
+from PIL import Image, ImageDraw, ImageFont, ImageOps
 
 FONT_PATH = Path(__file__).parents[3] / "src" / "assets" / "fonts" / "Inter-Bold.ttf"
 
 # Pillow does not anti-alias shapes, so the canvas is twice the size of the largest output.
-CANVAS_SIZE = (1500, 2000)
-MAX_OUTPUT_HEIGHT = 1000
-SLAB_BOX = (220, 150, 1280, 1850)
-CARD_ORIGIN = (350, 590)
+CANVAS_SIZE = (1180, 1860)
+SLAB_BOX = (60, 80, 1120, 1780)
+SLAB_RADIUS = 70
+CARD_ORIGIN = (190, 520)
 CARD_SIZE = (800, 1140)
 JERSEY_POLYGON = [
     (285, 215), (325, 258), (400, 278), (475, 258), (515, 215), (725, 320), (655, 480),
@@ -28,7 +28,7 @@ GRADE_PATTERN = re.compile(r"(?:Gem Mint|Near Mint|Mint|Excellent) (10|\d(?:\.5)
 class Palette(NamedTuple):
     light: str
     dark: str
-    background: str
+    slab: str
 
 
 PALETTES = [
@@ -50,10 +50,11 @@ def render_picture(listing_number: int, title: str, height: int) -> bytes:
     palette = PALETTES[listing_number % len(PALETTES)]
     jersey_number = JERSEY_NUMBERS[listing_number % len(JERSEY_NUMBERS)]
 
-    picture = _draw_background(palette)
+    picture = Image.new("RGB", CANVAS_SIZE, palette.slab)
     _draw_slab(picture, title)
     picture.paste(_draw_card(palette, jersey_number), CARD_ORIGIN)
-    picture = picture.reduce(CANVAS_SIZE[1] // MAX_OUTPUT_HEIGHT)
+    picture.putalpha(_draw_slab_mask())
+    picture = picture.reduce(2)
     picture.thumbnail((height, height), Image.Resampling.LANCZOS)
 
     output = BytesIO()
@@ -61,29 +62,26 @@ def render_picture(listing_number: int, title: str, height: int) -> bytes:
     return output.getvalue()
 
 
-def _draw_background(palette: Palette) -> Image.Image:
-    gradient = Image.radial_gradient("L")
-    background = ImageOps.colorize(gradient, palette.background, "#14151c", blackpoint=90)
-    # The slab's shadow, drawn in the gradient's 256 x 256 pixels, where a blur is cheap.
-    ImageDraw.Draw(background, "RGBA").rectangle((40, 26, 218, 241), fill="#00000070")
-    background = background.filter(ImageFilter.GaussianBlur(5))
-    return background.resize(CANVAS_SIZE, Image.Resampling.BILINEAR)
+def _draw_slab_mask() -> Image.Image:
+    mask = Image.new("L", CANVAS_SIZE)
+    ImageDraw.Draw(mask).rounded_rectangle(SLAB_BOX, SLAB_RADIUS, fill=255)
+    return mask
 
 
 def _draw_slab(picture: Image.Image, title: str) -> None:
     canvas = ImageDraw.Draw(picture, "RGBA")
-    canvas.rounded_rectangle(SLAB_BOX, 70, fill="#ffffff40")
-    canvas.rounded_rectangle(SLAB_BOX, 70, outline="#ffffff78", width=9)
-    canvas.rounded_rectangle((290, 530, 1210, 1790), 40, fill="#00000038")
-    canvas.rounded_rectangle((320, 560, 1180, 1760), 26, fill="#f4f4f1")
-    canvas.rounded_rectangle((290, 220, 1210, 480), 26, fill="#f7f7f4")
+    canvas.rounded_rectangle(SLAB_BOX, SLAB_RADIUS, fill="#62656fa8")
+    canvas.rounded_rectangle(SLAB_BOX, SLAB_RADIUS, outline="#ffffff78", width=9)
+    canvas.rounded_rectangle((130, 460, 1050, 1720), 40, fill="#00000038")
+    canvas.rounded_rectangle((160, 490, 1020, 1690), 26, fill="#f4f4f1")
+    canvas.rounded_rectangle((130, 150, 1050, 410), 26, fill="#f7f7f4")
 
     label_lines = textwrap.wrap(GRADE_PATTERN.sub("", title).strip(", ").upper(), 20)[:3]
     canvas.multiline_text(
-        (335, 350), "\n".join(label_lines), "#3b3b42", _load_font(44), anchor="lm", spacing=18
+        (175, 280), "\n".join(label_lines), "#3b3b42", _load_font(44), anchor="lm", spacing=18
     )
     grade = GRADE_PATTERN.search(title)
-    canvas.text((1170, 350), grade[1] if grade else "A", "#111114", _load_font(150), anchor="rm")
+    canvas.text((1010, 280), grade[1] if grade else "A", "#111114", _load_font(150), anchor="rm")
 
 
 def _draw_card(palette: Palette, jersey_number: int) -> Image.Image:

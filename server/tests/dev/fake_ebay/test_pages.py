@@ -52,4 +52,4 @@ async def test_listing_picture_is_a_portrait_png(ebay_http_client, fake_ebay):
     response = await ebay_http_client.get("/images/g/7/s-l500.png")
 
     picture = Image.open(BytesIO(response.content))
-    assert (picture.format, picture.size) == ("PNG", (375, 500))
+    assert (picture.format, picture.size) == ("PNG", (317, 500))
