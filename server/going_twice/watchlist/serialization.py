@@ -1,29 +1,47 @@
-"""Serializes a watchlist from plain rows, which is several times faster than through models."""
+"""Serializes a watchlist in PostgreSQL, which is several times faster than through models."""
 
 from uuid import UUID
 
-from pydantic_core import to_json
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, DateTime, Numeric, Text, func, select
+from sqlalchemy.orm import class_mapper
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from going_twice.watchlist.models import ItemState, WatchItem
 from going_twice.watchlist.schemas import WatchItemResponse
 
-RESPONSE_COLUMNS = [getattr(WatchItem, name) for name in WatchItemResponse.model_fields]
-JSON_NAMES = [field.alias for field in WatchItemResponse.model_fields.values()]
+ISO_8601_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'
+
+
+def _format_column(column_name: str) -> ColumnElement[str]:
+    """Return the column with amounts and times in the notation of `WatchItemResponse`."""
+    column = class_mapper(WatchItem).columns[column_name]
+    if isinstance(column.type, Numeric):
+        return column.cast(Text)
+    if isinstance(column.type, DateTime):
+        # Every connection's time zone is UTC.
+        return func.replace(func.to_char(column, ISO_8601_FORMAT), ".000000", "")
+    return column
+
+
+RESPONSE_COLUMNS = [
+    _format_column(name).label(field.alias)
+    for name, field in WatchItemResponse.model_fields.items()
+]
+RESPONSE_ROW = select(*RESPONSE_COLUMNS).correlate(WatchItem).subquery()
+ITEM_JSON = select(func.row_to_json(RESPONSE_ROW.table_valued()).cast(Text)).scalar_subquery()
 ORDER_BY_STATE = {
     ItemState.ACTIVE: col(WatchItem.end_time).asc().nulls_last(),
     ItemState.ENDED: col(WatchItem.deactivated_at).desc(),
 }
 
 
-async def load_watchlist_json(session: AsyncSession, user_id: UUID, state: ItemState) -> bytes:
+async def load_watchlist_json(session: AsyncSession, user_id: UUID, state: ItemState) -> str:
     """Return the JSON of a `WatchlistResponse`."""
     connection = await session.connection()
-    result = await connection.execute(
-        select(*RESPONSE_COLUMNS)
+    items_json = await connection.scalars(
+        select(ITEM_JSON)
         .where(col(WatchItem.user_id) == user_id, col(WatchItem.state) == state)
         .order_by(ORDER_BY_STATE[state], col(WatchItem.id))
     )
-    return to_json({"items": [dict(zip(JSON_NAMES, row, strict=True)) for row in result.all()]})
+    return '{"items":[' + ",".join(items_json.all()) + "]}"

@@ -54,7 +54,13 @@ async def test_ended_items_are_sorted_most_recent_first(add_item, user):
 
 
 async def test_item_json_equals_that_of_the_response_model(add_item, user):
-    item = await add_item(shipping_cost=Decimal("0.00"), bid_status="outbid", offsets_minutes=[15])
+    item = await add_item(
+        title='"Rookie" \\ 🏀',
+        shipping_cost=Decimal("0.00"),
+        bid_status="outbid",
+        offsets_minutes=[15],
+        end_time=START_TIME + timedelta(milliseconds=250),
+    )
 
     expected_item = WatchItemResponse.model_validate(item).model_dump(mode="json", by_alias=True)
     assert await fetch_items(user) == [expected_item]
