@@ -11,6 +11,9 @@ REFRESH_WINDOW = timedelta(hours=1)
 MAX_INTERVAL = timedelta(days=1)
 # Covers retries, extended auctions and the alerts that are scheduled before the next plan.
 RESERVE_MARGIN_PERCENT = 10
+# Applies when the urgent syncs alone exceed the remaining calls. Reserving every call would lose
+# the alerts of newly watched items, which is worse than an alert with an older price.
+OVERLOAD_RESERVE_PERCENT = 90
 
 
 @dataclass(frozen=True)
@@ -54,9 +57,7 @@ def plan_calls(
 
     Requested syncs have no share: they take spare calls first, and the next plan divides the rest.
     """
-    reserved_call_count = math.ceil(
-        workload.urgent_call_count * (100 + RESERVE_MARGIN_PERCENT) / 100
-    )
+    reserved_call_count = _compute_reserve(workload.urgent_call_count, remaining_call_count)
     spare_call_count = max(remaining_call_count - reserved_call_count, 1)
     routine_duration = time_until_reset * workload.page_count
     routine_call_count = routine_duration / ROUTINE_INTERVAL
@@ -71,3 +72,9 @@ def plan_calls(
     )
     refresh_interval = max(workload.refresh_duration / refresh_call_count, REFRESH_INTERVAL)
     return CallPlan(reserved_call_count, ROUTINE_INTERVAL, refresh_interval)
+
+
+def _compute_reserve(urgent_call_count: int, remaining_call_count: int) -> int:
+    if urgent_call_count > remaining_call_count:
+        return math.ceil(remaining_call_count * OVERLOAD_RESERVE_PERCENT / 100)
+    return math.ceil(urgent_call_count * (100 + RESERVE_MARGIN_PERCENT) / 100)
