@@ -1,4 +1,5 @@
 import asyncio
+import threading
 from datetime import UTC, datetime
 
 import httpx
@@ -130,3 +131,15 @@ async def test_stalled_response_times_out(create_client):
 
     with pytest.raises(MarketplaceError, match="TimeoutError"):
         await client.fetch_watchlist_page("token", 0, PageRequest(1))
+
+
+async def test_page_is_parsed_outside_the_event_loop_thread(create_client, monkeypatch):
+    monkeypatch.setattr(
+        "going_twice.marketplace.ebay.client.parse_watchlist_page",
+        lambda *_: threading.get_ident(),
+    )
+    client = create_client(httpx.Response(200))
+
+    parser_thread_id = await client.fetch_watchlist_page("token", 0, PageRequest(1))
+
+    assert parser_thread_id != threading.get_ident()
