@@ -10,7 +10,7 @@ class InvalidStateError(ApiError):
 class AuthorizationRefusedError(ApiError):
     status_code = 400
     code = "authorization_refused"
-    message = "eBay didn't approve the connection. Please try again."
+    message = "eBay didn’t approve the connection. Please try again."
 
 
 class NotLinkedError(ApiError):
@@ -34,4 +34,4 @@ class InvalidSignatureError(ApiError):
 class MarketplaceUnavailableError(ApiError):
     status_code = 502
     code = "marketplace_unavailable"
-    message = "eBay isn't responding right now. Please try again in a moment."
+    message = "eBay isn’t responding right now. Please try again in a moment."

@@ -11,7 +11,7 @@ from going_twice.marketplace.models import LinkStatus, MarketplaceLink
 from going_twice.workflows.sync.lease import lock_leased_link, release_lease
 
 # `last_sync_error` is shown in the app.
-DEFAULT_MESSAGE = "We couldn't get your watchlist from eBay. We'll keep trying."
+DEFAULT_MESSAGE = "We couldn’t get your watchlist from eBay. We’ll keep trying."
 MESSAGE_BY_ERROR_TYPE: dict[type[Exception], str] = {
     CallLimitError: "eBay is limiting updates for now. Your countdown alerts will still arrive.",
     InvalidGrantError: "eBay has disconnected your account. Reconnect to keep syncing.",

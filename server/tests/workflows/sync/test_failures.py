@@ -14,7 +14,7 @@ from tests.support.ebay import (
     watch_items,
 )
 
-DEFAULT_MESSAGE = "We couldn't get your watchlist from eBay. We'll keep trying."
+DEFAULT_MESSAGE = "We couldn’t get your watchlist from eBay. We’ll keep trying."
 
 
 @pytest.fixture
