@@ -5,11 +5,13 @@ import { LaunchScreen } from '../screens';
 import { navigationTheme } from './navigationTheme';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
+import { useSignOutToast } from './useSignOutToast';
 
 export function RootNavigator() {
   const sessionStatus = useSessionStatus();
   const { showToast } = useToast();
   useUserNotices(message => showToast({ message }));
+  useSignOutToast();
 
   if (sessionStatus === 'loading') {
     return <LaunchScreen />;

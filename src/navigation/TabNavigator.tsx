@@ -8,12 +8,12 @@ import Timer from 'lucide-react-native/icons/timer';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { IconComponent } from '../components/common';
-import { colors, textStyles } from '../config';
+import { colors, spacing, textStyles } from '../config';
 import { AlertsScreen, SettingsScreen, WatchlistScreen } from '../screens';
 import type { TabParamList } from '../types';
 import { useExternalNavigation } from './useExternalNavigation';
 
-const TAB_BAR_HEIGHT = 56;
+const TAB_BAR_HEIGHT = 60;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -31,7 +31,10 @@ export function TabNavigator() {
         tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarLabelStyle: styles.label,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle: [
+          styles.tabBar,
+          { height: TAB_BAR_HEIGHT + insets.bottom },
+        ],
       }}
     >
       <Tab.Screen
@@ -54,6 +57,7 @@ export function TabNavigator() {
 }
 
 const styles = StyleSheet.create({
+  tabBar: { paddingTop: spacing.xs },
   // The font file has its own weight, which the navigation theme's must not override.
   label: { ...textStyles.pill, fontWeight: undefined },
 });

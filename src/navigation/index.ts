@@ -4,3 +4,4 @@ export { SignedInNavigator } from './SignedInNavigator';
 export { SignedOutNavigator } from './SignedOutNavigator';
 export { TabNavigator } from './TabNavigator';
 export { useExternalNavigation } from './useExternalNavigation';
+export { useSignOutToast } from './useSignOutToast';

@@ -28,10 +28,11 @@ export function ConnectMarketplaceScreen({
   const isAboveTabs = useNavigationState(
     state => state.routes[0]?.name === 'Tabs',
   );
+  const backdrop = <GlowBackdrop verticalPosition={0.33} />;
 
   if (status === 'linking' || status === 'syncing' || status === 'linked') {
     return (
-      <Screen backdrop={<GlowBackdrop />} contentStyle={styles.content}>
+      <Screen backdrop={backdrop} contentStyle={styles.content}>
         <LinkProgress status={status} />
       </Screen>
     );
@@ -52,7 +53,7 @@ export function ConnectMarketplaceScreen({
   );
   return (
     <Screen
-      backdrop={<GlowBackdrop />}
+      backdrop={backdrop}
       header={header}
       footer={
         <LinkActions

@@ -59,13 +59,13 @@ export function FeedbackScreen({
         onRemove={feedback.removeScreenshot}
       />
       <AppText variant="footnote" tone="muted">
-        We include your app version, and your email so that we can reply.
+        Sent with your email and app version.
       </AppText>
       <ConfirmationDialog
         {...discardConfirmation}
         icon={Trash}
         title="Discard your feedback?"
-        message="You haven’t sent it yet, and it won’t be saved."
+        message="You haven’t sent it yet."
         cancelLabel="Keep"
         confirmLabel="Discard"
         isDestructive

@@ -1,6 +1,5 @@
 import { FormProvider } from 'react-hook-form';
-import { AuthLayout, EmailField } from '../components/auth';
-import { Button, ErrorMessage } from '../components/common';
+import { AuthLayout, EmailField, SubmitSection } from '../components/auth';
 import { useServices } from '../contexts';
 import { useSubmittableForm } from '../hooks/common';
 import type { RootStackScreenProps } from '../types';
@@ -29,8 +28,12 @@ export function ForgotPasswordScreen({
       <FormProvider {...form}>
         <EmailField returnKeyType="send" onSubmitEditing={submitForm} />
       </FormProvider>
-      <ErrorMessage isBoxed message={formError} />
-      <Button label="Send code" isLoading={isSubmitting} onPress={submitForm} />
+      <SubmitSection
+        label="Send code"
+        error={formError}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
     </AuthLayout>
   );
 }

@@ -1,6 +1,5 @@
 import { FormProvider } from 'react-hook-form';
-import { AuthLayout, PasswordField } from '../components/auth';
-import { Button, ErrorMessage } from '../components/common';
+import { AuthLayout, PasswordField, SubmitSection } from '../components/auth';
 import { useServices, useToast } from '../contexts';
 import { useSubmittableForm } from '../hooks/common';
 import type { RootStackScreenProps } from '../types';
@@ -33,9 +32,9 @@ export function NewPasswordScreen({
           onSubmitEditing={submitForm}
         />
       </FormProvider>
-      <ErrorMessage isBoxed message={formError} />
-      <Button
+      <SubmitSection
         label="Save password"
+        error={formError}
         isLoading={isSubmitting}
         onPress={submitForm}
       />

@@ -25,7 +25,7 @@ const PRIVACY_FACTS: Fact[] = [
     icon: LockKeyhole,
     title: 'Your eBay account',
     description:
-      'We never see your eBay password. We keep your eBay name and ID, and an encrypted key that we use only to read your watchlist and whether you’re winning.',
+      'We never see its password. We keep your eBay name and ID, and an encrypted key to read your watchlist and bids.',
   },
   {
     icon: Bell,
@@ -37,7 +37,7 @@ const PRIVACY_FACTS: Fact[] = [
     icon: HandCoins,
     title: 'Links to eBay',
     description:
-      'Links tell eBay that you came from Going Twice. If you buy, eBay may pay us a commission.',
+      'Links tell eBay that we sent you. If you buy, eBay may pay us a commission.',
   },
   {
     icon: Bug,
@@ -62,7 +62,7 @@ export function PrivacyScreen({ navigation }: RootStackScreenProps<'Privacy'>) {
         tone="success"
         icon={ShieldCheck}
         title="Your watchlist is private"
-        message="No other user can see it. We show no ads and sell no data."
+        message="No ads, and we never sell your data."
       />
       <FactList facts={PRIVACY_FACTS} />
     </Screen>

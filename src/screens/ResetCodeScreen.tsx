@@ -1,6 +1,11 @@
 import { FormProvider } from 'react-hook-form';
-import { AuthLayout, AuthPrompt, CodeField } from '../components/auth';
-import { Button, ErrorMessage, TextButton } from '../components/common';
+import {
+  AuthLayout,
+  AuthPrompt,
+  CodeField,
+  SubmitSection,
+} from '../components/auth';
+import { TextButton } from '../components/common';
 import { useServices } from '../contexts';
 import { useCodeResend } from '../hooks/account';
 import { useSubmittableForm } from '../hooks/common';
@@ -25,14 +30,18 @@ export function ResetCodeScreen({
   return (
     <AuthLayout
       title="Check your email"
-      description={`If ${email} has an account, we sent it a 6-digit code. It works for 15 minutes.`}
+      description={`If ${email} has an account, its code is on the way.`}
       onBack={navigation.goBack}
     >
       <FormProvider {...form}>
         <CodeField onComplete={submitForm} />
       </FormProvider>
-      <ErrorMessage isBoxed message={formError} />
-      <Button label="Continue" isLoading={isSubmitting} onPress={submitForm} />
+      <SubmitSection
+        label="Continue"
+        error={formError}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
       <AuthPrompt question="No email yet?">
         <TextButton
           label={

@@ -5,8 +5,9 @@ import {
   AuthPrompt,
   EmailField,
   PasswordField,
+  SubmitSection,
 } from '../components/auth';
-import { Button, ErrorMessage, TextButton } from '../components/common';
+import { TextButton } from '../components/common';
 import { spacing } from '../config';
 import { useServices } from '../contexts';
 import { useSubmittableForm } from '../hooks/common';
@@ -46,8 +47,12 @@ export function SignInScreen({
         }
         style={styles.forgotPassword}
       />
-      <ErrorMessage isBoxed message={formError} />
-      <Button label="Sign in" isLoading={isSubmitting} onPress={submitForm} />
+      <SubmitSection
+        label="Sign in"
+        error={formError}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
       <AuthPrompt question="New to Going Twice?">
         <TextButton
           label="Create account"
@@ -61,5 +66,9 @@ export function SignInScreen({
 }
 
 const styles = StyleSheet.create({
-  forgotPassword: { alignSelf: 'flex-end', marginVertical: -spacing.md },
+  forgotPassword: {
+    alignSelf: 'flex-end',
+    marginTop: -spacing.md,
+    marginBottom: -spacing.lg,
+  },
 });

@@ -5,8 +5,9 @@ import {
   AuthPrompt,
   EmailField,
   PasswordField,
+  SubmitSection,
 } from '../components/auth';
-import { Button, ErrorMessage, TextButton } from '../components/common';
+import { TextButton } from '../components/common';
 import { useServices } from '../contexts';
 import { useSubmittableForm } from '../hooks/common';
 import type { RootStackScreenProps } from '../types';
@@ -27,7 +28,7 @@ export function SignUpScreen({
   return (
     <AuthLayout
       title="Create your account"
-      description="It’s free. You’ll connect eBay in the next step."
+      description="It’s free. Next, you’ll connect eBay."
       onBack={navigation.goBack}
     >
       <FormProvider {...form}>
@@ -37,9 +38,9 @@ export function SignUpScreen({
         />
         <PasswordField isNew onSubmitEditing={submitForm} />
       </FormProvider>
-      <ErrorMessage isBoxed message={formError} />
-      <Button
+      <SubmitSection
         label="Create account"
+        error={formError}
         isLoading={isSubmitting}
         onPress={submitForm}
       />

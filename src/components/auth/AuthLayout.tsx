@@ -1,7 +1,13 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../config';
-import { GlowBackdrop, Screen, ScreenHeader, TitleBlock } from '../common';
+import {
+  AppLogo,
+  GlowBackdrop,
+  Screen,
+  ScreenHeader,
+  TitleBlock,
+} from '../common';
 
 interface AuthLayoutProps extends PropsWithChildren {
   title: string;
@@ -17,8 +23,8 @@ export function AuthLayout({
 }: AuthLayoutProps) {
   return (
     <Screen
-      backdrop={<GlowBackdrop />}
-      header={<ScreenHeader onBack={onBack} />}
+      backdrop={<GlowBackdrop verticalPosition={0} />}
+      header={<ScreenHeader onBack={onBack} actions={<AppLogo size={36} />} />}
       contentStyle={styles.content}
     >
       <TitleBlock
@@ -33,6 +39,6 @@ export function AuthLayout({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, paddingHorizontal: spacing.xl },
+  content: { gap: spacing.lg },
   introduction: { paddingVertical: spacing.sm },
 });

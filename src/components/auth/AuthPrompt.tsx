@@ -26,5 +26,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: spacing.sm,
+    marginVertical: -spacing.sm,
   },
 });

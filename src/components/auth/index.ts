@@ -4,4 +4,5 @@ export { CodeField } from './CodeField';
 export { EmailField } from './EmailField';
 export { GradedCard } from './GradedCard';
 export { PasswordField } from './PasswordField';
+export { SubmitSection } from './SubmitSection';
 export { WelcomeArtwork } from './WelcomeArtwork';

@@ -1,7 +1,7 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { textStyles, tones, type TextVariant, type Tone } from '../../config';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 // Titles scale less than body text, as in the system's own text styles.
 const MAX_SCALED_FONT_SIZE = 42;
 

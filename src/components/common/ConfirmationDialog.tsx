@@ -61,6 +61,7 @@ export function ConfirmationDialog({
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
           contentContainerStyle={styles.content}
         >
           <View style={styles.summary}>
@@ -109,6 +110,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
     boxShadow: shadows.floating,
   },
+  scrollView: { flexGrow: 0 },
   content: { gap: 20, padding: 20 },
   summary: { alignItems: 'center', gap: spacing.lg },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },

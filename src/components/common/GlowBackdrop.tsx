@@ -3,7 +3,12 @@ import { StyleSheet } from 'react-native';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { colors } from '../../config';
 
-export function GlowBackdrop() {
+interface GlowBackdropProps {
+  /** The centre of the glow, from 0 at the top of the screen to 1 at its bottom. */
+  verticalPosition: number;
+}
+
+export function GlowBackdrop({ verticalPosition }: GlowBackdropProps) {
   const gradientId = useId();
   return (
     <Svg
@@ -18,7 +23,7 @@ export function GlowBackdrop() {
         <RadialGradient
           id={gradientId}
           cx={50}
-          cy={30}
+          cy={verticalPosition * 200}
           r={85}
           gradientUnits="userSpaceOnUse"
         >

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { colors, opacities, radii } from '../../config';
+import { colors, radii } from '../../config';
 import { AppPressable } from './AppPressable';
 import type { IconComponent } from './types';
 
@@ -8,7 +8,6 @@ interface IconButtonProps {
   /** Read by screen readers. */
   label: string;
   onPress: () => void;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -16,17 +15,11 @@ export function IconButton({
   icon: Icon,
   label,
   onPress,
-  isDisabled = false,
   style,
 }: IconButtonProps) {
   return (
-    <AppPressable
-      aria-label={label}
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={style}
-    >
-      <View style={[styles.circle, isDisabled && styles.disabled]}>
+    <AppPressable aria-label={label} onPress={() => onPress()} style={style}>
+      <View style={styles.circle}>
         <Icon size={20} color={colors.text} />
       </View>
     </AppPressable>
@@ -45,5 +38,4 @@ const styles = StyleSheet.create({
     borderColor: colors.raised,
     backgroundColor: colors.card,
   },
-  disabled: { opacity: opacities.disabled },
 });

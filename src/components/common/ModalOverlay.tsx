@@ -17,6 +17,7 @@ interface ModalOverlayProps extends PropsWithChildren {
   label: string;
   /** Called for a press on the scrim, Android's back button and VoiceOver's escape gesture. */
   onClose: () => void;
+  onShow?: () => void;
   style: StyleProp<ViewStyle>;
 }
 
@@ -24,6 +25,7 @@ export function ModalOverlay({
   isVisible,
   label,
   onClose,
+  onShow,
   style,
   children,
 }: ModalOverlayProps) {
@@ -37,9 +39,12 @@ export function ModalOverlay({
       aria-label={label}
       visible={isVisible}
       onRequestClose={onClose}
+      onShow={onShow}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
+          // A flattened view would not receive the escape gesture.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[
             styles.content,

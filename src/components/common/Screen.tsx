@@ -15,8 +15,10 @@ import { ScreenToast } from './ScreenToast';
 interface ScreenProps extends PropsWithChildren {
   /** Fixed above the content. */
   header?: ReactNode;
-  /** Fixed in a bar under the content, above the keyboard. */
+  /** Fixed under the content, above the keyboard. */
   footer?: ReactNode;
+  /** False for a footer without a background and divider. */
+  hasFooterBar?: boolean;
   /** Drawn behind everything, the status bar included. */
   backdrop?: ReactNode;
   /** False for a screen that brings its own list: the content then has no gutter or gap. */
@@ -29,6 +31,7 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({
   header,
   footer,
+  hasFooterBar = Boolean(footer),
   backdrop,
   isScrollable = true,
   hasTopInset = true,
@@ -64,7 +67,7 @@ export function Screen({
       </View>
       <View
         style={[
-          Boolean(footer) && styles.footerBar,
+          hasFooterBar && styles.footerBar,
           { paddingBottom: bottomInset },
         ]}
       >

@@ -12,15 +12,24 @@ interface SheetProps extends PropsWithChildren {
   isVisible: boolean;
   title: string;
   onClose: () => void;
+  /** The moment to focus a field: `autoFocus` opens no keyboard in an Android modal. */
+  onShow?: () => void;
 }
 
-export function Sheet({ isVisible, title, onClose, children }: SheetProps) {
+export function Sheet({
+  isVisible,
+  title,
+  onClose,
+  onShow,
+  children,
+}: SheetProps) {
   const insets = useSafeAreaInsets();
   return (
     <ModalOverlay
       isVisible={isVisible}
       label={title}
       onClose={onClose}
+      onShow={onShow}
       style={styles.overlay}
     >
       <Animated.View
@@ -37,6 +46,7 @@ export function Sheet({ isVisible, title, onClose, children }: SheetProps) {
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
           contentContainerStyle={styles.content}
         >
           {children}
@@ -69,5 +79,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
   },
   title: { flex: 1 },
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.lg, padding: spacing.gutter, paddingTop: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, fonts, radii, sizes, spacing } from '../../config';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
 import { ErrorMessage } from './ErrorMessage';
 
 export interface TextFieldProps extends TextInputProps {
@@ -53,7 +53,7 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           keyboardAppearance="dark"
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondaryText}
           selectionColor={colors.accent}
           style={[styles.input, style]}

@@ -7,13 +7,12 @@ import { Card } from './Card';
 interface TileProps {
   label: string;
   value: string;
-  caption?: string;
   /** A pressable tile is raised, so that it also stands out inside a card. */
   onPress?: () => void;
 }
 
 /** Shares the width of a row equally with its sibling tiles. */
-export function Tile({ label, value, caption, onPress }: TileProps) {
+export function Tile({ label, value, onPress }: TileProps) {
   const card = (
     <Card
       isPadded
@@ -24,11 +23,6 @@ export function Tile({ label, value, caption, onPress }: TileProps) {
         {label}
       </AppText>
       <AppText variant="strongLabel">{value}</AppText>
-      {caption !== undefined && (
-        <AppText variant="caption" tone="muted">
-          {caption}
-        </AppText>
-      )}
     </Card>
   );
 

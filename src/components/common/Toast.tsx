@@ -42,6 +42,7 @@ export function Toast({ message, action, onDismiss }: ToastProps) {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
+    pointerEvents: 'box-none',
     left: spacing.gutter,
     right: spacing.gutter,
     bottom: spacing.lg,
@@ -56,5 +57,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { flex: 1, pointerEvents: 'none', paddingVertical: spacing.md },
 });

@@ -1,6 +1,6 @@
 export { AppLogo } from './AppLogo';
 export { AppPressable } from './AppPressable';
-export { AppText } from './AppText';
+export { AppText, MAX_FONT_SCALE } from './AppText';
 export { Banner } from './Banner';
 export { Button } from './Button';
 export { Card } from './Card';

@@ -52,5 +52,5 @@ export function MessageField() {
 
 const styles = StyleSheet.create({
   counter: { fontVariant: ['tabular-nums'] },
-  input: { height: 152 },
+  input: { height: 152, lineHeight: 22 },
 });

@@ -28,7 +28,7 @@ export function LinkActions({
       return (
         <>
           <Button label="Try again" onPress={onRetrySync} />
-          <TextButton label="Continue to Watchlist" onPress={onSkipSync} />
+          <TextButton label="Continue anyway" onPress={onSkipSync} />
         </>
       );
     default:

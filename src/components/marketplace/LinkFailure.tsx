@@ -36,7 +36,7 @@ export function LinkFailure({ status, errorMessage }: LinkFailureProps) {
         <LinkSummary
           artworkState="warning"
           title="Almost there"
-          message={`You’re connected, but your watchlist didn’t load. ${errorMessage}`}
+          message={`Your account is linked. ${errorMessage}`}
         />
       );
   }

@@ -29,5 +29,5 @@ export function LinkSummary({
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.xl, paddingHorizontal: spacing.sm },
+  summary: { gap: spacing.xl, maxWidth: 304, alignSelf: 'center' },
 });

@@ -52,7 +52,7 @@ export function AccountSection({
         {...deletion.confirmation}
         icon={Trash}
         title="Delete your account?"
-        message="This disconnects eBay and erases your items, targets and alerts for good. Your watchlist on eBay stays as it is."
+        message="Your account, items, targets and alerts will be erased for good. Nothing changes on eBay."
         confirmLabel="Delete"
         isDestructive
       />

@@ -55,7 +55,7 @@ export function MarketplaceSection({
           <IconRow
             icon={RefreshCw}
             title="Sync now"
-            subtitle={link.lastSyncError ? 'The last sync failed' : undefined}
+            subtitle={link.lastSyncError ?? undefined}
             value={isSyncing ? undefined : lastSyncText}
             isLoading={isSyncing}
             onPress={onSync}
@@ -80,7 +80,7 @@ export function MarketplaceSection({
         {...unlink.confirmation}
         icon={Unlink}
         title="Unlink eBay?"
-        message="This deletes your items here, with their targets, reminders and alerts. Your watchlist on eBay stays as it is."
+        message="This deletes your items here, with their targets, reminders and alerts. Nothing changes on eBay."
         confirmLabel="Unlink"
         isDestructive
       />

@@ -1,6 +1,5 @@
 export { useAccountActions } from './useAccountActions';
 export { useCodeResend } from './useCodeResend';
-export { useErrorDescriber } from './useErrorDescriber';
 export { useFeedbackForm } from './useFeedbackForm';
 export { useLinkingFlow } from './useLinkingFlow';
 export { useMarketplaceActions } from './useMarketplaceActions';

@@ -32,7 +32,7 @@ test('shows a user notice as a toast', async () => {
     message: 'Limit reached',
   });
 
-  act(() => services.editQueue.editItem(ITEM.id, { pinned: true }));
+  await act(async () => services.editQueue.editItem(ITEM.id, { pinned: true }));
   await advanceTime();
 
   expect(screen.getByText(/Limit reached/)).toBeOnTheScreen();
@@ -48,6 +48,16 @@ test('returns to Welcome from any screen when the session ends', async () => {
   await advanceTime();
 
   expect(screen.getByRole('button', { name: 'Create account' })).toBeVisible();
+});
+
+test('tells the user that the session has ended', async () => {
+  const { server } = await renderApp();
+
+  server.endSessions();
+  server.publishUpdate('account');
+  await advanceTime();
+
+  expect(screen.getByText('You’ve been signed out')).toBeOnTheScreen();
 });
 
 test('opens Connect Marketplace from any screen when another phone unlinks', async () => {

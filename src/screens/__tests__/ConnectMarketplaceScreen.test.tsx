@@ -140,7 +140,7 @@ describe('failed first sync', () => {
   test('can be skipped', async () => {
     await failFirstSync();
 
-    await pressButton('Continue to Watchlist');
+    await pressButton('Continue anyway');
 
     expect(screen.getByRole('heading', { name: 'Watchlist' })).toBeVisible();
   });
@@ -182,7 +182,7 @@ describe('reconnect', () => {
     await restartApp();
     server.delayRoute('POST /marketplace/link', 5000);
 
-    act(() =>
+    await act(async () =>
       adapters.linkHandler.openDeepLink(
         'goingtwice://marketplace?code=code&state=state',
       ),

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { enterText, openTab, pressButton, renderApp } from '../../../test';
 
 const MESSAGE = 'The widget is a minute behind.';
@@ -157,6 +158,21 @@ describe('draft', () => {
     await pressButton('Keep');
 
     expect(screen.getByLabelText('Message')).toHaveDisplayValue(MESSAGE);
+  });
+
+  test('is protected from the Android back button', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openFeedback();
+    await enterText('Message', MESSAGE);
+    const [, handleBackPress] = addListener.mock.lastCall!;
+
+    await act(async () =>
+      handleBackPress({ type: 'hardwareBackPress', timeStamp: 0 }),
+    );
+
+    expect(
+      screen.getByRole('heading', { name: 'Discard your feedback?' }),
+    ).toBeVisible();
   });
 
   test('is discarded on confirmation', async () => {
