@@ -4,7 +4,7 @@ import asyncio
 import json
 import re
 import socket
-from collections.abc import AsyncIterator, Mapping
+from collections.abc import AsyncIterator, Awaitable, Callable, Mapping
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import datetime
@@ -48,16 +48,17 @@ class AcceptedPush:
 
 
 class FakeApns:
-    def __init__(self, clock: Clock, url: str, latency_seconds: float) -> None:
+    def __init__(self, clock: Clock, url: str) -> None:
         self._clock = clock
         self._url = url
-        self._latency_seconds = latency_seconds
         self._private_key = ec.generate_private_key(ec.SECP256R1())
         self._issue_times_by_provider_token: dict[str, int] = {}
         self.accepted_pushes: list[AcceptedPush] = []
         # Maps a device token to the time at which it became invalid.
         self.unregistered_tokens: dict[str, datetime] = {}
         self.error_reply: ErrorReply | None = None
+        # Awaited before each reply, for example to add latency.
+        self.delay_reply: Callable[[], Awaitable[object]] | None = None
 
     def configure_settings(self, settings: Settings) -> Settings:
         """Return a copy of `settings` with this server's addresses and credentials."""
@@ -77,7 +78,8 @@ class FakeApns:
             return Response(status_code=505)
         body, headers = await request.body(), dict(request.headers)
         device_token = request.path_params["device_token"]
-        await asyncio.sleep(self._latency_seconds)
+        if self.delay_reply is not None:
+            await self.delay_reply()
 
         error_reply = (
             self.error_reply
@@ -141,18 +143,17 @@ def _validate_request(
 
 
 @asynccontextmanager
-async def open_fake_apns(clock: Clock, latency_seconds: float = 0) -> AsyncIterator[FakeApns]:
+async def open_fake_apns(clock: Clock) -> AsyncIterator[FakeApns]:
     """Serve a `FakeApns` over cleartext HTTP/2 on a free loopback port."""
     listening_socket = socket.create_server(("127.0.0.1", 0))
     host, port = listening_socket.getsockname()
-    fake_apns = FakeApns(clock, f"http://{host}:{port}", latency_seconds)
+    fake_apns = FakeApns(clock, f"http://{host}:{port}")
     route = Route("/{environment}/3/device/{device_token}", fake_apns.handle_push, methods=["POST"])
     # Hypercorn and Starlette annotate the ASGI interface with incompatible types.
     app: Any = Starlette(routes=[route])
     config = Config.from_mapping(
         bind=f"fd://{listening_socket.detach()}",
         errorlog=None,
-        graceful_timeout=0,
         keep_alive_max_requests=2**30,
     )
     shutdown_event = asyncio.Event()

@@ -26,4 +26,6 @@ def create_record_set(
 
 def match_any_id(ids: Iterable[UUID]) -> ColumnElement[bool]:
     """Return the operand of `column == …`. Unlike IN, it has no limit on the number of `ids`."""
-    return any_(literal(list(ids), UUID_ARRAY))
+    # psycopg's own conversion of a list takes several times as long.
+    array_text = "{" + ",".join(row_id.hex for row_id in ids) + "}"
+    return any_(literal(array_text).cast(UUID_ARRAY))

@@ -2,6 +2,7 @@
 
 from datetime import datetime, timedelta
 from decimal import Decimal
+from functools import lru_cache
 from zoneinfo import ZoneInfo
 
 from babel.dates import format_date, format_time
@@ -10,6 +11,7 @@ from babel.numbers import format_currency
 from going_twice.accounts.locales import resolve_locale
 
 
+@lru_cache(maxsize=4096)
 def format_price(amount: Decimal, currency: str, locale: str) -> str:
     return format_currency(amount, currency, locale=resolve_locale(locale))
 

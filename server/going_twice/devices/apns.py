@@ -10,7 +10,6 @@ from pydantic_core import to_json
 
 from going_twice.clock import Clock
 from going_twice.devices.apns_requests import (
-    ApnsRequest,
     create_activity_request,
     create_alert_request,
 )
@@ -29,6 +28,8 @@ PROVIDER_TOKEN_LIFETIME = timedelta(minutes=40)
 # httpx opens at most 100 streams on a connection, and its own queue takes quadratic time.
 MAX_CONCURRENT_REQUESTS = 100
 NETWORK_TIMEOUT_SECONDS = 5
+# A push that starts later could arrive after the caller's timeout, and its retry would repeat it.
+QUEUE_TIMEOUT_SECONDS = 5
 # APNs penalizes frequent reconnection, but routers drop a connection that is idle for minutes.
 IDLE_CONNECTION_SECONDS = 120
 INVALID_TOKEN_REASONS = {"BadDeviceToken", "DeviceTokenNotForTopic", "ExpiredToken", "Unregistered"}
@@ -63,26 +64,51 @@ class ApnsDelivery:
         self._renew_provider_token()
 
     async def send_push(self, address: PushAddress, push: AlertPush | ActivityPush) -> None:
-        async with self._request_slots:
-            current_time = self._clock.get_current_time()
-            topic = self._settings.apns_topic
-            if isinstance(push, AlertPush):
-                request = create_alert_request(push, topic)
-            else:
-                request = create_activity_request(push, topic, current_time)
-
-            if current_time - self._token_issued_at >= PROVIDER_TOKEN_LIFETIME:
-                self._renew_provider_token()
-            provider_token = self._provider_token
-            rejection = await self._post_request(address, request, provider_token)
+        try:
+            async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
+                await self._request_slots.acquire()
+        except TimeoutError as error:
+            raise PushDeliveryError("QueueTimeout") from error
+        request_task = asyncio.create_task(self._post_push(address, push))
+        request_task.add_done_callback(lambda _: self._request_slots.release())
+        # httpx leaves the stream of a cancelled request open, and later requests then fail.
+        # So a request outlives the caller's timeout, and ends by the client's own.
+        rejection = await asyncio.shield(request_task)
 
         if rejection is None:
             return
         if rejection.reason in INVALID_TOKEN_REASONS:
-            raise InvalidPushTokenError(rejection.reason, rejection.timestamp or current_time)
+            invalidated_at = rejection.timestamp or self._clock.get_current_time()
+            raise InvalidPushTokenError(rejection.reason, invalidated_at)
+        raise PushDeliveryError(rejection.reason)
+
+    async def _post_push(
+        self, address: PushAddress, push: AlertPush | ActivityPush
+    ) -> Rejection | None:
+        current_time = self._clock.get_current_time()
+        if isinstance(push, AlertPush):
+            request = create_alert_request(push, self._settings.apns_topic)
+        else:
+            request = create_activity_request(push, self._settings.apns_topic, current_time)
+        if current_time - self._token_issued_at >= PROVIDER_TOKEN_LIFETIME:
+            self._renew_provider_token()
+        provider_token = self._provider_token
+
+        try:
+            response = await self._http_client.post(
+                f"{self._base_urls[address.environment]}/3/device/{address.token}",
+                headers={"authorization": f"bearer {provider_token}", **request.headers},
+                content=to_json(request.payload),
+            )
+        except httpx.RequestError as error:
+            return Rejection(reason=type(error).__name__)
+        if response.is_success:
+            return None
+
+        rejection = _parse_rejection(response)
         if rejection.reason == "ExpiredProviderToken" and provider_token == self._provider_token:
             self._renew_provider_token()
-        raise PushDeliveryError(rejection.reason)
+        return rejection
 
     def _renew_provider_token(self) -> None:
         self._token_issued_at = self._clock.get_current_time()
@@ -93,20 +119,9 @@ class ApnsDelivery:
             headers={"kid": self._settings.apns_key_id},
         )
 
-    async def _post_request(
-        self, address: PushAddress, request: ApnsRequest, provider_token: str
-    ) -> Rejection | None:
-        try:
-            response = await self._http_client.post(
-                f"{self._base_urls[address.environment]}/3/device/{address.token}",
-                headers={"authorization": f"bearer {provider_token}", **request.headers},
-                content=to_json(request.payload),
-            )
-        except httpx.RequestError as error:
-            raise PushDeliveryError(type(error).__name__) from error
-        if response.is_success:
-            return None
-        try:
-            return Rejection.model_validate_json(response.content)
-        except ValidationError:
-            return Rejection(reason=f"HTTP {response.status_code}")
+
+def _parse_rejection(response: httpx.Response) -> Rejection:
+    try:
+        return Rejection.model_validate_json(response.content)
+    except ValidationError:
+        return Rejection(reason=f"HTTP {response.status_code}")

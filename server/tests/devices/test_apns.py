@@ -101,3 +101,23 @@ async def test_more_pushes_than_streams_are_all_accepted(apns, fake_apns):
     await asyncio.gather(*(apns.send_push(ADDRESS, large_push) for _ in range(250)))
 
     assert len(fake_apns.accepted_pushes) == 250
+
+
+async def test_cancelled_pushes_do_not_break_the_connection(apns, fake_apns):
+    await apns.send_push(ADDRESS, PUSH)
+    arrival_barrier, reply_event = asyncio.Barrier(101), asyncio.Event()
+    fake_apns.delay_reply = lambda: asyncio.gather(arrival_barrier.wait(), reply_event.wait())
+    cancelled_pushes = asyncio.gather(*(apns.send_push(ADDRESS, PUSH) for _ in range(100)))
+    queued_push = asyncio.create_task(
+        apns.send_push(PushAddress("b2b2", ADDRESS.environment), PUSH)
+    )
+    await arrival_barrier.wait()
+    fake_apns.delay_reply = None
+
+    cancelled_pushes.cancel()
+    with pytest.raises(asyncio.CancelledError):
+        await cancelled_pushes
+    reply_event.set()
+    await queued_push
+
+    assert "b2b2" in [request.device_token for request in fake_apns.accepted_pushes]

@@ -22,7 +22,7 @@ from going_twice.devices.pushing import PushResult, PushSender
 
 BATCH_SIZE = 500
 # APNs must be able to take this many pushes within one push timeout.
-MAX_DELIVERIES_IN_PROGRESS = 1500
+MAX_DELIVERIES_IN_PROGRESS = 1000
 PROGRESS_INTERVAL_SECONDS = 0.25
 # APNs discards an undelivered countdown push after this time, when its text is out of date.
 COUNTDOWN_PUSH_LIFETIME = timedelta(seconds=60)

@@ -3,13 +3,13 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col, select, update
+from sqlmodel import col, update
 
 from going_twice.accounts.updates import UpdateTopic, publish_updates
 from going_twice.alerts.dispatch.outcomes import Outcome
 from going_twice.alerts.models import ScheduledAlert
 from going_twice.database import SessionFactory
-from going_twice.record_sets import create_record_set, match_any_id
+from going_twice.record_sets import create_record_set
 
 
 async def record_outcomes(session_factory: SessionFactory, outcomes: Sequence[Outcome]) -> None:
@@ -26,20 +26,19 @@ async def _store_outcomes(
 ) -> set[UUID]:
     """Store each outcome whose lease is still the alert's latest, and return their ids."""
     records = create_record_set(ScheduledAlert, [outcome._asdict() for outcome in outcomes])
-    locked_alerts = (
-        select(ScheduledAlert.id)
-        .where(col(ScheduledAlert.id) == match_any_id(outcome.id for outcome in outcomes))
-        .with_for_update(skip_locked=skip_locked)
+    locked_records = (
+        records.select()
+        .where(
+            records.c.id == ScheduledAlert.id,
+            records.c.attempt_count == ScheduledAlert.attempt_count,
+        )
+        .with_for_update(of=ScheduledAlert, skip_locked=skip_locked)
         .cte()
     )
     statement = (
         update(ScheduledAlert)
-        .where(
-            col(ScheduledAlert.id) == locked_alerts.c.id,
-            col(ScheduledAlert.id) == records.c.id,
-            col(ScheduledAlert.attempt_count) == records.c.attempt_count,
-        )
-        .values(dict(records.c.items()))
+        .where(col(ScheduledAlert.id) == locked_records.c.id)
+        .values(dict(locked_records.c.items()))
         .returning(col(ScheduledAlert.id), col(ScheduledAlert.user_id))
         .execution_options(synchronize_session=False)
     )
