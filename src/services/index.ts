@@ -26,15 +26,10 @@ export type {
   WidgetSnapshot,
   WidgetStore,
 } from './adapters';
-export {
-  ApiError,
-  type FeedbackSubmission,
-  type UpdateTopic,
-  type Watchlist,
-} from './api';
+export { ApiError, type UpdateTopic, type Watchlist } from './api';
 export type { Services } from './composeServices';
 export { createServices } from './createServices';
 export { overlayItemEdits, overlayPrefsEdits } from './edits';
-export type { LinkingState, LinkingStatus, SyncResult } from './marketplace';
+export type { LinkingState } from './marketplace';
 export { sanitizeError } from './runtime';
 export type { SessionStatus } from './session';

@@ -89,8 +89,7 @@ export function createAlertReconciler({
 
   async function clearAlerts(): Promise<void> {
     checkTimer.cancel();
-    await ledger.clearLedger();
-    await pushGateway.unregister();
+    await Promise.all([pushGateway.unregister(), ledger.clearLedger()]);
   }
 
   return {

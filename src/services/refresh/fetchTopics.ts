@@ -6,6 +6,9 @@ export function fetchTopics(
   { queryClient, queries }: ServerCache,
   topics: ReadonlySet<UpdateTopic>,
 ): Promise<unknown>[] {
+  // Without this, data counts as fresh for as long as the device clock was set back.
+  queryClient.invalidateQueries({ refetchType: 'none' });
+
   // The server's two selections also change as time passes.
   const requests: Promise<unknown>[] = [
     queryClient.query(queries.localSchedule),
