@@ -21,6 +21,8 @@ from going_twice.settings import Settings
 from going_twice.worker import create_scheduler, run_scheduler
 
 UPLOAD_DIRECTORY = Path(__file__).parents[1] / "uploads"
+# Under the default limit, the many users of end-to-end tests would lengthen the sync intervals.
+EBAY_DAILY_CALL_LIMIT = 1_000_000
 
 
 def create_server_settings(database_url: str, public_url: str, smtp_port: int) -> Settings:
@@ -32,7 +34,9 @@ def create_server_settings(database_url: str, public_url: str, smtp_port: int) -
         smtp_port=smtp_port,
         upload_directory=UPLOAD_DIRECTORY,
     )
-    return settings.model_copy(update={"ebay_listing_url": ebay_url})
+    return settings.model_copy(
+        update={"ebay_listing_url": ebay_url, "ebay_daily_call_limit": EBAY_DAILY_CALL_LIMIT}
+    )
 
 
 def print_addresses(public_url: str) -> None:

@@ -1,6 +1,7 @@
 """The `going-twice` command."""
 
 import argparse
+import gc
 import sys
 from typing import TypeVar
 
@@ -75,6 +76,8 @@ async def run_worker(settings: Settings) -> None:
 def main() -> None:
     arguments = create_argument_parser().parse_args()
     configure_logging()
+    # Otherwise each full collection during a burst of alerts rescans every imported object.
+    gc.freeze()
     match arguments.command:
         case "migrate":
             run_migrations(load_settings(DatabaseSettings))

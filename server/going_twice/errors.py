@@ -35,13 +35,13 @@ class InvalidSessionError(ApiError):
 class NotFoundError(ApiError):
     status_code = 404
     code = "not_found"
-    message = "We couldn't find that."
+    message = "We couldn’t find that."
 
 
 class MethodNotAllowedError(ApiError):
     status_code = 405
     code = "method_not_allowed"
-    message = "That action isn't available."
+    message = "That action isn’t available."
 
 
 class RequestTooLargeError(ApiError):
@@ -53,7 +53,7 @@ class RequestTooLargeError(ApiError):
 class InvalidRequestError(ApiError):
     status_code = 422
     code = "validation_error"
-    message = "Some of the information isn't valid."
+    message = "Some of the information isn’t valid."
     response_model = ValidationErrorResponse
 
     def __init__(self, field_errors: dict[str, str]) -> None:

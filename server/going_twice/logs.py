@@ -3,6 +3,8 @@
 import logging
 import re
 
+from going_twice.database import TRANSIENT_DATABASE_ERRORS
+
 LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s: %(message)s"
 
 # Each pattern matches text that libraries put in access lines and exception messages.
@@ -13,6 +15,8 @@ SENSITIVE_TEXT_PATTERNS = (
     re.compile(r"(?<=/3/device/)[^\s\"']+"),
     # The credentials of an Authorization header.
     re.compile(r"(?<=Bearer )[^\s\"']+"),
+    # The local part of an email address, which an SMTP reply can quote.
+    re.compile(r"[\w.+-]{1,64}(?=@\w)"),
     # The column values that PostgreSQL quotes when a constraint fails.
     re.compile(r"(?<=DETAIL:  ).+"),
 )
@@ -33,8 +37,17 @@ class RedactingFormatter(logging.Formatter):
         return text
 
 
+def omit_database_outage_traceback(record: logging.LogRecord) -> bool:
+    """A log filter. During an outage the worker's polls would log hundreds of lines a second."""
+    error = record.exc_info[1] if record.exc_info else None
+    if isinstance(error, TRANSIENT_DATABASE_ERRORS):
+        record.exc_info, record.exc_text = None, str(error)
+    return True
+
+
 def configure_logging(level: int = logging.INFO) -> None:
     handler = logging.StreamHandler()
+    handler.addFilter(omit_database_outage_traceback)
     handler.setFormatter(RedactingFormatter(LOG_FORMAT))
     logging.basicConfig(level=level, handlers=[handler])
     for logger_name, library_level in LIBRARY_LOG_LEVELS.items():

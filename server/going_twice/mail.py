@@ -49,5 +49,4 @@ class SmtpMailSender:
                 timeout=SMTP_TIMEOUT_SECONDS,
             )
         except (aiosmtplib.SMTPException, OSError) as error:
-            # The server's reply can quote the recipient, which must not reach the log.
-            raise MailDeliveryError(type(error).__name__) from None
+            raise MailDeliveryError(repr(error)) from error

@@ -16,7 +16,7 @@ class RequestModel(BaseModel):
     @classmethod
     def reject_unstorable_characters(cls, value: object) -> object:
         if isinstance(value, str) and UNSTORABLE_CHARACTER_PATTERN.search(value):
-            raise ValueError("This contains a character that can't be saved.")
+            raise ValueError("This contains a character that can’t be saved.")
         return value
 
 

@@ -42,9 +42,9 @@ async def test_validation_error_lists_fields_and_repeats_first_message(client):
 
     assert response.json() == {
         "code": "validation_error",
-        "message": "Enter a valid e-mail address.",
+        "message": "Enter a valid email address.",
         "fieldErrors": {
-            "email": "Enter a valid e-mail address.",
+            "email": "Enter a valid email address.",
             "password": "This field is required.",
         },
     }

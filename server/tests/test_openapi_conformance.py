@@ -9,9 +9,10 @@ from schemathesis import GenerationMode
 
 from going_twice.main import define_api
 from tests.support.clock import START_TIME
+from tests.support.ebay import link_account
 from tests.support.live_server import serve_on_loopback
 from tests.support.users import create_bearer_headers
-from tests.support.watchlist import create_item, create_link
+from tests.support.watchlist import create_item
 
 EXAMPLES_PER_OPERATION = 30
 SCHEMA = schemathesis.openapi.from_dict(define_api().openapi())
@@ -45,8 +46,10 @@ def check_operation(operation, base_url, token, item_id):
 
 
 @pytest.mark.parametrize("operation", OPERATIONS, ids=lambda operation: operation.label)
-async def test_responses_conform_to_openapi_document(app, user, session_factory, operation):
-    await create_link(session_factory, user.id, START_TIME)
+async def test_responses_conform_to_openapi_document(
+    app, user, session_factory, fake_ebay, operation
+):
+    await link_account(user, fake_ebay)
     item = await create_item(session_factory, user.id, START_TIME)
 
     async with serve_on_loopback(app) as address:
@@ -54,3 +57,22 @@ async def test_responses_conform_to_openapi_document(app, user, session_factory,
         await asyncio.to_thread(
             check_operation, operation, f"http://{address}", user.token, item.id
         )
+
+
+def test_only_intended_paths_need_no_session():
+    public_paths = {
+        path
+        for path, operations in define_api().openapi()["paths"].items()
+        if any("security" not in operation for operation in operations.values())
+    }
+
+    assert public_paths == {
+        "/auth/signup",
+        "/auth/signin",
+        "/auth/forgot",
+        "/auth/reset/verify",
+        "/auth/reset",
+        "/marketplace/callback",
+        "/marketplace/account-deletion",
+        "/health",
+    }

@@ -20,14 +20,14 @@ FAILED_SIGN_IN_LIMIT = RateLimit("failed_sign_in", max_requests=10, window=timed
 class EmailTakenError(ApiError):
     status_code = 409
     code = "email_taken"
-    message = "An account with this e-mail address already exists."
+    message = "An account with this email address already exists."
 
 
 class InvalidCredentialsError(ApiError):
     # Not 401, which makes the app sign its user out.
     status_code = 400
     code = "invalid_credentials"
-    message = "Wrong e-mail or password."
+    message = "Wrong email or password."
 
 
 async def find_user(session: AsyncSession, email: str) -> User | None:

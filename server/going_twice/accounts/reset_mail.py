@@ -16,7 +16,7 @@ async def send_reset_code(mail_sender: MailSender, email: str, code: str) -> Non
         f"Your Going Twice code is {code}\n\n"
         "Enter it in the app to choose a new password.\n"
         f"It works once and expires in {RESET_CODE_LIFETIME_MINUTES} minutes.\n\n"
-        "If you didn't ask for it, ignore this e-mail. Your password stays the same.\n"
+        "If you didn’t ask for it, ignore this email. Your password stays the same.\n"
     )
     try:
         await mail_sender.send_message(email, message)

@@ -16,11 +16,11 @@ RESET_CODE_LENGTH = 6
 def normalize_email(email: str) -> str:
     trimmed_email = email.strip()
     if len(trimmed_email) > MAX_EMAIL_LENGTH:
-        raise ValueError(f"Use an e-mail address of at most {MAX_EMAIL_LENGTH} characters.")
+        raise ValueError(f"Use an email address of at most {MAX_EMAIL_LENGTH} characters.")
     try:
         address = validate_email(trimmed_email, allow_smtputf8=False, check_deliverability=False)
     except EmailNotValidError as error:
-        raise ValueError("Enter a valid e-mail address.") from error
+        raise ValueError("Enter a valid email address.") from error
     return f"{address.local_part}@{address.ascii_domain}".lower()
 
 
@@ -36,7 +36,7 @@ def normalize_reset_code(code: str) -> str:
     # NFKC converts the full-width digits of East Asian keyboards.
     digits = re.sub(r"[\s-]", "", unicodedata.normalize("NFKC", code))
     if len(digits) != RESET_CODE_LENGTH or not digits.isdecimal():
-        raise ValueError(f"Enter the {RESET_CODE_LENGTH}-digit code from the e-mail.")
+        raise ValueError(f"Enter the {RESET_CODE_LENGTH}-digit code from the email.")
     return digits
 
 

@@ -170,4 +170,4 @@ async def test_code_is_accepted_with_separators(client, code, template):
 async def test_malformed_code_gets_field_error(client, malformed_code):
     response = await post_verify(client, malformed_code)
 
-    assert response.json()["fieldErrors"] == {"code": "Enter the 6-digit code from the e-mail."}
+    assert response.json()["fieldErrors"] == {"code": "Enter the 6-digit code from the email."}

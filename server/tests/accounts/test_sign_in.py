@@ -26,7 +26,7 @@ async def test_wrong_password_and_unknown_email_get_same_response(client, user, 
     assert response.status_code == 400
     assert response.json() == {
         "code": "invalid_credentials",
-        "message": "Wrong e-mail or password.",
+        "message": "Wrong email or password.",
     }
 
 

@@ -50,7 +50,7 @@ async def test_sign_up_rejects_invalid_email(client, email):
     response = await post_sign_up(client, email)
 
     assert response.status_code == 422
-    assert response.json()["fieldErrors"] == {"email": "Enter a valid e-mail address."}
+    assert response.json()["fieldErrors"] == {"email": "Enter a valid email address."}
 
 
 @pytest.mark.parametrize("length", [8, 128])

@@ -40,7 +40,7 @@ async def test_message_at_length_limit_is_accepted(user, message):
     [
         ("message", "  123456789  ", "Write at least 10 characters."),
         pytest.param("message", "x" * 2001, "Write at most 2,000 characters.", id="too-long"),
-        ("message", "0123456789\x00", "This contains a character that can't be saved."),
+        ("message", "0123456789\x00", "This contains a character that can’t be saved."),
         ("category", "praise", "Input should be 'bug', 'idea' or 'other'."),
         ("appVersion", "1" * 65, "String should have at most 64 characters."),
     ],
