@@ -112,7 +112,7 @@ export function WatchlistScreen({ navigation }: TabScreenProps<'Watchlist'>) {
       <SectionedList
         sections={results.sections}
         renderRow={renderRow}
-        scrollResetKey={results.query}
+        scrollResetKey={`${results.filter} ${results.query}`}
         onRefresh={requestSync}
         header={
           <>

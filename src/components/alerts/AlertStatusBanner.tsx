@@ -34,7 +34,7 @@ export function AlertStatusBanner({
         tone="danger"
         icon={BellOff}
         title="Notifications are blocked"
-        message="Alerts can’t reach you until you allow notifications for Going Twice."
+        message="Alerts can’t reach you until you allow them"
         action={{ label: 'Open system settings', onPress: onOpenSettings }}
         actionPosition="below"
       />

@@ -79,7 +79,7 @@ export function OffsetChips({
       <ChipGroup label="Reminders">
         {chips}
         <Chip
-          label={suggestedOffsetsMinutes ? '+' : '+ Add'}
+          label="+"
           accessibilityLabel="Add a reminder"
           onPress={handleAddPress}
         />

@@ -7,8 +7,8 @@ import { parseOffset, type OffsetUnit } from '../../utils';
 import { Button, Chip, ChipGroup, Sheet, TextField } from '../common';
 
 const UNITS: { value: OffsetUnit; label: string }[] = [
-  { value: 'minutes', label: 'Minutes' },
-  { value: 'hours', label: 'Hours' },
+  { value: 'minutes', label: 'min' },
+  { value: 'hours', label: 'hours' },
 ];
 
 interface OffsetSheetProps {
@@ -74,6 +74,7 @@ export function OffsetSheet({
                   key={value}
                   role="radio"
                   label={label}
+                  accessibilityLabel={value}
                   isSelected={value === unit}
                   onPress={() => handleUnitChange(value)}
                 />
@@ -88,5 +89,5 @@ export function OffsetSheet({
 }
 
 const styles = StyleSheet.create({
-  units: { maxWidth: '65%', paddingHorizontal: spacing.sm },
+  units: { paddingHorizontal: spacing.sm },
 });

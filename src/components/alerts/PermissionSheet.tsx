@@ -23,7 +23,7 @@ export function PermissionSheet({
       onClose={onDismiss}
     >
       <HaloIcon icon={BellRing} />
-      <AppText tone="muted" isCentered>
+      <AppText tone="muted" isCentered style={styles.text}>
         Allow notifications, and we’ll tell you before your auctions end and
         when a price meets your target.
         {needsExactAlarms &&
@@ -38,5 +38,6 @@ export function PermissionSheet({
 }
 
 const styles = StyleSheet.create({
+  text: { maxWidth: 340, alignSelf: 'center' },
   buttons: { gap: spacing.xs },
 });

@@ -48,7 +48,7 @@ export function QuietHoursFields({
 
   return (
     <View style={styles.fields}>
-      <TileRow>
+      <TileRow minTileWidths={[100, 100]}>
         <Tile
           label="From"
           value={formatTimeOfDay(quietHours.quietStart, regionalSettings)}

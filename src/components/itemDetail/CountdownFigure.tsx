@@ -13,7 +13,6 @@ export function CountdownFigure({ endTime }: CountdownFigureProps) {
       value={text}
       spokenText={spokenText}
       tone={tone}
-      isTrailing
     />
   );
 }

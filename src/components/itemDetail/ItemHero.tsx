@@ -7,12 +7,6 @@ import type { WatchItem } from '../../types';
 import { StatusPill } from '../common';
 import { ListingImage } from '../watchlist';
 
-const LISTING_TYPE_PILLS = {
-  auction: { icon: Gavel, label: 'Auction' },
-  auction_with_buy_now: { icon: Gavel, label: 'Auction with Buy It Now' },
-  fixed: { icon: Tag, label: 'Fixed price' },
-};
-
 interface ItemHeroProps {
   item: WatchItem;
   /** Excludes the status bar, under which the backdrop extends. */
@@ -35,7 +29,14 @@ export function ItemHero({ item, height }: ItemHeroProps) {
         style={imageStyle}
       />
       <View style={styles.listingType}>
-        <StatusPill {...LISTING_TYPE_PILLS[item.listingType]} />
+        {item.listingType === 'fixed' ? (
+          <StatusPill icon={Tag} label="Fixed price" />
+        ) : (
+          <StatusPill icon={Gavel} label="Auction" />
+        )}
+        {item.listingType === 'auction_with_buy_now' && (
+          <StatusPill icon={Tag} label="Buy It Now" />
+        )}
       </View>
     </View>
   );
@@ -47,6 +48,9 @@ const styles = StyleSheet.create({
     start: spacing.gutter,
     end: spacing.gutter,
     bottom: spacing.md,
-    alignItems: 'flex-start',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
   },
 });

@@ -58,7 +58,11 @@ export function ItemScrollView({
           </AppText>
         </Animated.View>
       </View>
-      <Animated.ScrollView indicatorStyle="white" onScroll={handleScroll}>
+      <Animated.ScrollView
+        indicatorStyle="white"
+        keyboardShouldPersistTaps="handled"
+        onScroll={handleScroll}
+      >
         <ItemHero item={item} height={heroHeight} />
         <View style={styles.content}>{children}</View>
       </Animated.ScrollView>

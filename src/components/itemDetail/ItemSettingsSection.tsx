@@ -28,7 +28,7 @@ function describeAlerts(
   }
   return item.offsetsMinutes === null
     ? 'Your default reminders'
-    : 'Custom reminders for this item';
+    : 'Custom reminders';
 }
 
 export function ItemSettingsSection({

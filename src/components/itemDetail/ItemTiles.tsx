@@ -10,21 +10,21 @@ interface ItemTilesProps {
 
 export function ItemTiles({ item }: ItemTilesProps) {
   const { formatDayAndTime } = useDateFormats();
-  const scheduledEnd =
-    item.endTime === null
-      ? 'No end time'
-      : formatDayAndTime(Date.parse(item.endTime));
+  const isActive = item.state === 'active';
+  const scheduledEndTimeMs =
+    item.endTime === null ? null : Date.parse(item.endTime);
+  const endTimeMs = isActive ? scheduledEndTimeMs : getEndedTimeMs(item);
 
+  if (endTimeMs === null) {
+    return null;
+  }
   return (
-    <TileRow>
-      {item.state === 'active' ? (
-        <Tile label="Ends" value={scheduledEnd} />
-      ) : (
-        <Tile label="End time" value={formatDayAndTime(getEndedTimeMs(item))} />
-      )}
-      {item.listingType === 'fixed' ? (
-        <Tile label="Format" value="Buy It Now" />
-      ) : (
+    <TileRow minTileWidths={[196, 80]}>
+      <Tile
+        label={isActive ? 'Ends' : 'End time'}
+        value={formatDayAndTime(endTimeMs)}
+      />
+      {item.listingType !== 'fixed' && (
         <Tile label="Bids" value={String(item.bidCount)} />
       )}
     </TileRow>

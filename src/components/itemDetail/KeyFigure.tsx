@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../../config';
 import { AppText } from '../common';
@@ -8,7 +9,6 @@ interface KeyFigureProps {
   /** Replaces the label and value for screen readers. */
   spokenText?: string;
   tone: Tone;
-  isTrailing?: boolean;
 }
 
 export function KeyFigure({
@@ -16,13 +16,16 @@ export function KeyFigure({
   value,
   spokenText = `${label} ${value}`,
   tone,
-  isTrailing = false,
 }: KeyFigureProps) {
+  // A figure that stands beside another is aligned to its end, unless it wrapped to its own line.
+  const [isTrailing, setIsTrailing] = useState(false);
+
   return (
     <View
       accessible
       role="group"
       aria-label={spokenText}
+      onLayout={event => setIsTrailing(event.nativeEvent.layout.x > 0)}
       style={[styles.figure, isTrailing && styles.trailing]}
     >
       <AppText variant="overline" tone="muted">

@@ -41,9 +41,7 @@ export function KeyFiguresCard({ item, locale }: KeyFiguresCardProps) {
         {isActive && item.endTime !== null && (
           <CountdownFigure endTime={item.endTime} />
         )}
-        {!isActive && (
-          <KeyFigure label="Status" value="Ended" tone="muted" isTrailing />
-        )}
+        {!isActive && <KeyFigure label="Status" value="Ended" tone="muted" />}
       </View>
       <View style={styles.row}>
         <AppText variant="caption" tone="muted">

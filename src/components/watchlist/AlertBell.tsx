@@ -1,9 +1,9 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../config';
+import { colors, radii, spacing } from '../../config';
 import type { WatchItem } from '../../types';
-import { RowPressable } from './RowPressable';
+import { AppPressable } from '../common';
 
 interface AlertBellProps {
   item: WatchItem;
@@ -13,8 +13,10 @@ interface AlertBellProps {
 /** Drawn over the top right corner of a row. It is the row's sibling, because buttons cannot nest. */
 export function AlertBell({ item, onPress }: AlertBellProps) {
   return (
-    <RowPressable
-      accessibilityLabel={`Turn alerts ${item.alertsEnabled ? 'off' : 'on'} for ${item.title}`}
+    <AppPressable
+      role="switch"
+      aria-label={`Alerts for ${item.title}`}
+      aria-checked={item.alertsEnabled}
 
       onPress={onPress}
       style={styles.target}
@@ -26,7 +28,7 @@ export function AlertBell({ item, onPress }: AlertBellProps) {
           <BellOff size={16} color={colors.secondaryText} />
         )}
       </View>
-    </RowPressable>
+    </AppPressable>
   );
 }
 
@@ -35,10 +37,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: spacing.xs,
     end: 6,
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
     alignItems: 'center',
-    justifyContent: 'center',
   },
   circle: {
     padding: 7,

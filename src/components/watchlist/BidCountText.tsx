@@ -10,7 +10,7 @@ export function BidCountText({ item }: BidCountTextProps) {
   return (
     <AppText variant="caption" tone="muted">
       {item.listingType === 'fixed'
-        ? 'Fixed price'
+        ? 'Buy It Now'
         : formatCount(item.bidCount, 'bid')}
     </AppText>
   );

@@ -9,8 +9,9 @@ interface CountdownPillProps {
 
 export function CountdownPill({ endTime }: CountdownPillProps) {
   const { text, spokenText, tone } = useCountdown(endTime);
+  // A flattened view would lose its label.
   return (
-    <View role="timer" aria-label={spokenText}>
+    <View collapsable={false} role="timer" aria-label={spokenText}>
       <StatusPill size="large" icon={Clock} label={text} tone={tone} />
     </View>
   );

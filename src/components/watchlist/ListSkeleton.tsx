@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../config';
 import { Card, Skeleton } from '../common';
 
-const ROW_COUNT = 6;
+const ROW_COUNT = 7;
 
 interface ListSkeletonProps {
   /** Read by screen readers. */
@@ -29,7 +29,14 @@ export function ListSkeleton({ label, imageSize = 84 }: ListSkeletonProps) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 10, paddingTop: spacing.sm },
+  // Fills the remaining space, and does not scroll.
+  list: {
+    height: 0,
+    flexGrow: 1,
+    overflow: 'hidden',
+    gap: 10,
+    paddingTop: spacing.sm,
+  },
   row: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
   lines: { flex: 1, justifyContent: 'center', gap: 10 },
 });

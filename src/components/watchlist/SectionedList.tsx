@@ -1,10 +1,10 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors, spacing } from '../../config';
 import { useAsyncAction } from '../../hooks/common';
+import { useListPosition } from '../../hooks/watchlist';
 import type { ListSection } from '../../utils';
 import { AppText } from '../common';
 import { AnimatedCell, CellAnimationContext } from './AnimatedCell';
@@ -39,18 +39,15 @@ export function SectionedList<Item extends { id: string }>({
   scrollResetKey,
   onRefresh,
 }: SectionedListProps<Item>) {
-  const listRef = useRef<FlashListRef<ListEntry<Item>>>(null);
+  const { listRef, listKey, isAtTop, handleScroll } =
+    useListPosition<ListEntry<Item>>(scrollResetKey);
   const refresh = useAsyncAction(onRefresh);
   const entries = useMemo(
     () => sections.flatMap(({ label, items }) => [label, ...items]),
     [sections],
   );
-  // Once scrolled, FlashList holds the visible rows still, which an animation would undo.
-  const [isAtTop, setIsAtTop] = useState(true);
-  const isMotionReduced = useReducedMotion();
-
-  useScrollToTop(listRef);
-  useEffect(() => listRef.current?.scrollToTop(), [scrollResetKey]);
+  // A scrolled list holds its visible rows still, which an animation would undo.
+  const isAnimated = !useReducedMotion() && isAtTop;
 
   function renderEntry({ item: entry }: { item: ListEntry<Item> }) {
     return typeof entry === 'string' ? (
@@ -68,8 +65,9 @@ export function SectionedList<Item extends { id: string }>({
   }
 
   return (
-    <CellAnimationContext value={isAtTop && !isMotionReduced}>
+    <CellAnimationContext value={isAnimated}>
       <FlashList
+        key={listKey}
         ref={listRef}
         testID="sectioned-list"
         data={entries}
@@ -84,7 +82,7 @@ export function SectionedList<Item extends { id: string }>({
         indicatorStyle="white"
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        onScroll={event => setIsAtTop(event.nativeEvent.contentOffset.y < 1)}
+        onScroll={handleScroll}
         refreshControl={
           <RefreshControl
             refreshing={refresh.isPending}
@@ -106,6 +104,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   header: { gap: spacing.sm },
-  label: { paddingTop: 6, paddingBottom: 10 },
+  label: { paddingVertical: spacing.sm },
   row: { paddingBottom: 10 },
 });

@@ -2,23 +2,24 @@ import { Children, type PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../config';
 
-const MIN_TILE_WIDTH = 110;
+interface TileRowProps extends PropsWithChildren {
+  /** The width that each tile needs at the default text size. */
+  minTileWidths: number[];
+}
 
 /** Tiles side by side, or stacked when large text leaves no room. */
-export function TileRow({ children }: PropsWithChildren) {
+export function TileRow({ minTileWidths, children }: TileRowProps) {
   const { fontScale } = useWindowDimensions();
+  const widthStyles = minTileWidths.map(width => ({
+    flexBasis: width * fontScale,
+  }));
+
   return (
     <View style={styles.row}>
       {Children.map(
         children,
-        tile =>
-          tile && (
-            <View
-              style={[styles.cell, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
-            >
-              {tile}
-            </View>
-          ),
+        (tile, index) =>
+          tile && <View style={[styles.cell, widthStyles[index]]}>{tile}</View>,
       )}
     </View>
   );
@@ -26,5 +27,5 @@ export function TileRow({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  cell: { flexGrow: 1, flexDirection: 'row' },
+  cell: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
 });

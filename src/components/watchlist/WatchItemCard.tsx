@@ -29,11 +29,21 @@ export function WatchItemCard({
       isSelected={isSelected}
       priceLine={
         <>
-          <AppText variant="price" tone="accent">
+          <AppText
+            variant="price"
+            tone="accent"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {formatMoney(item.currentPrice, item.currency, locale)}
           </AppText>
           {item.endTime === null ? (
-            <StatusPill size="large" tone="muted" icon={Tag} label="Buy now" />
+            <StatusPill
+              size="large"
+              tone="muted"
+              icon={Tag}
+              label="Fixed price"
+            />
           ) : (
             <CountdownPill endTime={item.endTime} />
           )}
@@ -41,7 +51,7 @@ export function WatchItemCard({
       }
     >
       {item.pinned && (
-        <View role="img" aria-label="Pinned">
+        <View collapsable={false} role="img" aria-label="Pinned">
           <Pin
             size={12}
             color={colors.secondaryText}

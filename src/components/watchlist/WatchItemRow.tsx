@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import type { AccessibilityActionEvent } from 'react-native';
 import type { WatchItem } from '../../types';
+import { AppPressable } from '../common';
 import { AlertBell } from './AlertBell';
-import { RowPressable } from './RowPressable';
 import { SelectionMark } from './SelectionMark';
 import { SwipeableRow } from './SwipeableRow';
 import { WatchItemCard } from './WatchItemCard';
@@ -51,8 +51,10 @@ export const WatchItemRow = memo(function WatchItemRowContent({
       isEnabled={!isSelecting}
       onSwipe={() => onToggleAlerts(item)}
     >
-      <RowPressable
-        isSelected={isSelected}
+      {/* Not gesture-handler's Pressable, which drops accessibility actions on iOS. */}
+      <AppPressable
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
         accessibilityActions={accessibilityActions}
         onAccessibilityAction={handleAccessibilityAction}
         onPress={() => onPress(item.id)}
@@ -64,7 +66,7 @@ export const WatchItemRow = memo(function WatchItemRowContent({
           isSelected={isSelected === true}
         />
         {isSelecting && <SelectionMark isSelected={isSelected} />}
-      </RowPressable>
+      </AppPressable>
       <AlertBell item={item} onPress={() => onToggleAlerts(item)} />
     </SwipeableRow>
   );

@@ -11,7 +11,6 @@ export { ListingImage } from './ListingImage';
 export { ListPlaceholder } from './ListPlaceholder';
 export { ListSkeleton } from './ListSkeleton';
 export { NoResultsState } from './NoResultsState';
-export { RowPressable } from './RowPressable';
 export { SearchBar } from './SearchBar';
 export { SectionedList } from './SectionedList';
 export { SelectionActions } from './SelectionActions';

@@ -45,8 +45,8 @@ describe('the alert preferences', () => {
 
 describe('adding a default reminder', () => {
   it.each([
-    ['1', 'Minutes', [180, 15, 2, 1]],
-    ['48', 'Hours', [2880, 180, 15, 2]],
+    ['1', 'minutes', [180, 15, 2, 1]],
+    ['48', 'hours', [2880, 180, 15, 2]],
   ])('accepts %s %s', async (text, unitLabel, expectedOffsets) => {
     const { server } = await renderAlertsTab();
 
@@ -56,8 +56,8 @@ describe('adding a default reminder', () => {
   });
 
   it.each([
-    ['49', 'Hours', 'Choose between 1 minute and 48 hours.'],
-    ['180', 'Minutes', 'You already have this reminder.'],
+    ['49', 'hours', 'Choose between 1 minute and 48 hours.'],
+    ['180', 'minutes', 'You already have this reminder.'],
   ])(
     'rejects %s %s with an inline error',
     async (text, unitLabel, errorMessage) => {

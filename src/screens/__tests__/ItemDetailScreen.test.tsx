@@ -50,8 +50,8 @@ describe('the item detail', () => {
   it.each([
     ['Outbid', { bidStatus: 'outbid' }],
     ['Starting bid', { bidCount: 0 }],
-    ['Auction with Buy It Now', { listingType: 'auction_with_buy_now' }],
-    ['See listing', { shippingCost: null }],
+    ['Buy It Now', { listingType: 'auction_with_buy_now' }],
+    ['Shipping cost shown on eBay', { shippingCost: null }],
     [
       'eBay hasn’t confirmed this price since 6:30 PM',
       { priceLastSeenAt: '2027-01-11T00:30:00Z' },

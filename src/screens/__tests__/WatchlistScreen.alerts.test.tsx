@@ -10,10 +10,11 @@ import {
   createPermissionOptions,
   getPermissionCalls,
   getRow,
+  pressControl,
   renderWatchlist,
 } from './watchlistHelpers';
 
-const BELL_NAME = /^Turn alerts/;
+const BELL_NAME = 'Alerts for Card A';
 
 async function fireRowEvent(eventName: string, event?: object) {
   fireEvent(getRow('Card A'), eventName, event);
@@ -21,7 +22,7 @@ async function fireRowEvent(eventName: string, event?: object) {
 }
 
 describe.each([
-  ['the bell', () => pressButton(BELL_NAME)],
+  ['the bell', () => pressControl('switch', BELL_NAME)],
   ['a swipe', () => fireRowEvent('swipeableWillOpen')],
   [
     'the accessibility action',
@@ -31,10 +32,7 @@ describe.each([
       }),
   ],
 ])('toggling alerts with %s', (_description, toggleAlerts) => {
-  it.each([
-    [true, 'Turn alerts on for Card A'],
-    [false, 'Turn alerts off for Card A'],
-  ])('inverts alertsEnabled: %s', async (alertsEnabled, expectedBellName) => {
+  it.each([true, false])('inverts alertsEnabled: %s', async alertsEnabled => {
     const { server } = await renderWatchlist([
       { title: 'Card A', alertsEnabled },
     ]);
@@ -42,7 +40,7 @@ describe.each([
     await toggleAlerts();
 
     expect(
-      screen.getByRole('button', { name: expectedBellName }),
+      screen.getByRole('switch', { name: BELL_NAME, checked: !alertsEnabled }),
     ).toBeOnTheScreen();
     expect(server.data.items).toMatchObject([
       { alertsEnabled: !alertsEnabled },
@@ -54,7 +52,7 @@ describe('after alerts were toggled', () => {
   it('confirms with a haptic and a toast', async () => {
     const { adapters } = await renderWatchlist([{ title: 'Card A' }]);
 
-    await pressButton(BELL_NAME);
+    await pressControl('switch', BELL_NAME);
 
     expect(adapters.haptics.impactCount).toBe(1);
     expect(screen.getByText('Alerts off for this item')).toBeOnTheScreen();
@@ -62,13 +60,11 @@ describe('after alerts were toggled', () => {
 
   it('restores the setting with Undo', async () => {
     const { server } = await renderWatchlist([{ title: 'Card A' }]);
-    await pressButton(BELL_NAME);
+    await pressControl('switch', BELL_NAME);
 
     await pressButton('Undo');
 
-    expect(
-      screen.getByLabelText('Turn alerts off for Card A'),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole('switch', { name: BELL_NAME })).toBeChecked();
     expect(server.data.items).toMatchObject([{ alertsEnabled: true }]);
   });
 });

@@ -1,5 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, getTimeFromStart } from '../../../test';
+import {
+  advanceTime,
+  enterText,
+  getTimeFromStart,
+  pressButton,
+} from '../../../test';
 import * as cardModule from '../../components/watchlist/WatchItemCard';
 import {
   getListTexts,
@@ -77,9 +82,28 @@ describe('a watchlist of 4,000 items', () => {
     fireEvent(getRow('Card 0.'), 'longPress');
     renderSpy.mockClear();
 
-    await pressControl('button', /^Card 3\./);
+    await pressControl('checkbox', /^Card 3\./);
 
     expect(getRenderedTitles()).toEqual(['Card 3.']);
+  });
+
+  it('returns to the top when the query changes', async () => {
+    await renderLongWatchlist();
+    await pressButton('Search');
+    await scrollList(200_000);
+
+    await enterText('Search by title', '0.');
+
+    expect(screen.getByText('Card 10.')).toBeOnTheScreen();
+  });
+
+  it('stays at the top when rows are added above the first one', async () => {
+    await renderWatchlist([...ITEMS, { listingType: 'fixed', endTime: null }]);
+    await pressControl('radio', 'Fixed price');
+
+    await pressControl('radio', 'All');
+
+    expect(screen.getByText('Card 0.')).toBeOnTheScreen();
   });
 
   it('carries no failed image into a recycled row', async () => {
@@ -102,8 +126,6 @@ describe('a watchlist of 4,000 items', () => {
     await scrollList(200_000);
 
     expect(screen.getByText('1 selected')).toBeOnTheScreen();
-    expect(
-      screen.queryByRole('button', { name: /Card/, selected: true }),
-    ).toBeNull();
+    expect(screen.queryByRole('checkbox', { checked: true })).toBeNull();
   });
 });

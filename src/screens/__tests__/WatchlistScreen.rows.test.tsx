@@ -75,7 +75,7 @@ describe('a watchlist row', () => {
       'Under $450',
       { currentPrice: '412.00', targetPrice: '450.00', targetCurrency: 'USD' },
     ],
-    ['Buy now', { listingType: 'fixed', endTime: null }],
+    ['Fixed price', { listingType: 'fixed', endTime: null }],
     ['Colour: Teal', { variation: 'Colour: Teal' }],
   ] as const)('shows "%s" for %j', async (text, item) => {
     await renderWatchlist([{ ...item, title: 'Card A' }]);

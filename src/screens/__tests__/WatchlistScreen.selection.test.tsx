@@ -27,8 +27,8 @@ describe('selecting items', () => {
     await longPressRow('Chrome Auto');
 
     expect(screen.getByText('1 selected')).toBeOnTheScreen();
-    expect(getRow('Chrome Auto')).toBeSelected();
-    expect(getRow('Prizm Rookie')).not.toBeSelected();
+    expect(getRow('Chrome Auto')).toBeChecked();
+    expect(getRow('Prizm Rookie')).not.toBeChecked();
   });
 
   it('starts with the accessibility action', async () => {
@@ -38,14 +38,14 @@ describe('selecting items', () => {
       nativeEvent: { actionName: 'select' },
     });
 
-    expect(getRow('Chrome Auto')).toBeSelected();
+    expect(getRow('Chrome Auto')).toBeChecked();
   });
 
   it('adds a pressed row', async () => {
     await renderWatchlist(ITEMS);
     await longPressRow('Chrome Auto');
 
-    await pressButton(/^Prizm Rookie/);
+    await pressControl('checkbox', /^Prizm Rookie/);
 
     expect(screen.getByText('2 selected')).toBeOnTheScreen();
   });
@@ -54,7 +54,7 @@ describe('selecting items', () => {
     await renderWatchlist(ITEMS);
     await longPressRow('Chrome Auto');
 
-    await pressButton(/^Chrome Auto/);
+    await pressControl('checkbox', /^Chrome Auto/);
 
     expect(screen.getByRole('button', { name: 'Alerts off' })).toBeDisabled();
   });

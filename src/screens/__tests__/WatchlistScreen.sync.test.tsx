@@ -9,6 +9,7 @@ import {
 } from '../../../test';
 import {
   getListTexts,
+  pressControl,
   pullToRefresh,
   renderWatchlist,
 } from './watchlistHelpers';
@@ -149,8 +150,8 @@ describe('the watchlist offline', () => {
     const { setOffline } = await renderWatchlist(ITEMS);
     await setOffline(true);
 
-    await pressButton('Turn alerts off for Card A');
-    await pressButton('Turn alerts off for Card B');
+    await pressControl('switch', 'Alerts for Card A');
+    await pressControl('switch', 'Alerts for Card B');
 
     expect(
       screen.getByText('You’re offline. 2 changes will sync later.'),

@@ -37,7 +37,7 @@ export async function renderItemDetail(
 }
 
 export function getRow(title: string) {
-  return screen.getByRole('button', { name: new RegExp(`^${title}`) });
+  return screen.getByRole(/button|checkbox/, { name: new RegExp(`^${title}`) });
 }
 
 export function getRowQueries(title: string) {
