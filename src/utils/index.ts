@@ -50,7 +50,7 @@ export {
   type OffsetUnit,
 } from './offsets';
 export { searchItems } from './search';
-export { describeShipping, type ShippingSummary } from './shipping';
+export { describeShipping } from './shipping';
 export {
   describeTargetComparison,
   type TargetComparison,

@@ -26,6 +26,9 @@ function describeAlerts(
   if (item.listingType === 'fixed') {
     return 'When the price meets your target';
   }
+  if ((item.offsetsMinutes ?? prefs?.offsetsMinutes)?.length === 0) {
+    return 'No reminders before the end';
+  }
   return item.offsetsMinutes === null
     ? 'Your default reminders'
     : 'Custom reminders';

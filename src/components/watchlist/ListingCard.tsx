@@ -5,8 +5,6 @@ import type { WatchItem } from '../../types';
 import { AppText, Card } from '../common';
 import { ListingImage } from './ListingImage';
 
-const IMAGE_SIZE = 84;
-const COMPACT_IMAGE_WIDTH = 60;
 const COMPACT_WINDOW_WIDTH = 360;
 
 interface ListingCardProps extends PropsWithChildren {
@@ -27,6 +25,7 @@ export function ListingCard({
 }: ListingCardProps) {
   const { width, fontScale } = useWindowDimensions();
   const isCompact = width / fontScale < COMPACT_WINDOW_WIDTH;
+  const titleLineCount = Math.max(2, Math.round(2 * fontScale));
 
   return (
     <Card style={[styles.card, isSelected && styles.selected]}>
@@ -37,10 +36,7 @@ export function ListingCard({
       />
       <View style={styles.content}>
         <View style={hasCornerButton && styles.besideCornerButton}>
-          <AppText
-            variant="rowTitle"
-            numberOfLines={Math.max(2, Math.round(2 * fontScale))}
-          >
+          <AppText variant="rowTitle" numberOfLines={titleLineCount}>
             {item.title}
           </AppText>
           {item.variation !== '' && (
@@ -60,11 +56,11 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
   selected: { borderColor: colors.accent },
   image: {
-    width: IMAGE_SIZE,
-    height: IMAGE_SIZE,
+    width: 84,
+    height: 90,
     borderRadius: radii.control,
   },
-  compactImage: { width: COMPACT_IMAGE_WIDTH },
+  compactImage: { width: 60 },
   content: { flex: 1, justifyContent: 'space-between', gap: 3 },
   besideCornerButton: { paddingEnd: 36 },
   line: {

@@ -134,6 +134,12 @@ describe('the reminders of an item', () => {
     expect(server.getRequests('PATCH /items/{id}')).toEqual([]);
   });
 
+  it('are reported as absent when none is selected', async () => {
+    await renderItemDetail({ offsetsMinutes: [] });
+
+    expect(screen.getByText('No reminders before the end')).toBeOnTheScreen();
+  });
+
   it('return to the defaults', async () => {
     const { server } = await renderItemDetail({ offsetsMinutes: [7] });
 
