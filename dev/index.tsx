@@ -6,6 +6,9 @@ import { createServices } from '../src/services';
 import { AlertBanner } from './preview/AlertBanner';
 import { startAlertDelivery } from './preview/alertDelivery';
 import { createPreviewAdapters } from './preview/createPreviewAdapters';
+import { cancelClicksAfterDrag } from './preview/dragClicks';
+import { enableLargeText } from './preview/largeText';
+import { readPreviewOptions } from './preview/previewOptions';
 
 const rootElement = document.getElementById('root');
 const apiUrl = rootElement?.dataset.apiUrl;
@@ -13,12 +16,18 @@ if (!apiUrl) {
   throw new Error('The #root element must have a data-api-url attribute');
 }
 
-const adapters = createPreviewAdapters(apiUrl);
+const options = readPreviewOptions();
+if (options.textSize === 'large') {
+  enableLargeText();
+}
+cancelClicksAfterDrag();
+
+const adapters = createPreviewAdapters(apiUrl, options);
 const services = createServices(adapters);
 startAlertDelivery(adapters.pushGateway, apiUrl);
 
 // End-to-end tests and the browser console operate the device through this global.
-Object.assign(window, { standIns: adapters });
+window.standIns = adapters;
 
 function Preview() {
   return (

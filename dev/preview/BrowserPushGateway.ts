@@ -1,16 +1,18 @@
 import { v4 as createUuid } from 'uuid';
-import type { AppConfig } from '../../src/services';
 import { FakePushGateway } from '../standIns';
+import type { PreviewOptions } from './previewOptions';
 
 const PERMISSION_KEY = 'notificationPermission';
 
 /** A FakePushGateway that keeps a granted permission across reloads. */
 export class BrowserPushGateway extends FakePushGateway {
-  constructor(platform: AppConfig['platform']) {
+  constructor({ platform, notifications, exactAlarms }: PreviewOptions) {
     super();
-    if (localStorage.getItem(PERMISSION_KEY) !== 'granted') {
-      this.permissions.notifications = 'undetermined';
-    }
+    const wasGranted = localStorage.getItem(PERMISSION_KEY) === 'granted';
+    this.permissions = {
+      notifications: wasGranted ? 'granted' : notifications,
+      canScheduleExactAlarms: exactAlarms === 'granted',
+    };
     if (platform === 'ios') {
       // Each page load has its own token, so that a reload does not replay earlier deliveries.
       this.pushRegistration = {

@@ -11,20 +11,18 @@ import {
 import { BrowserPushGateway } from './BrowserPushGateway';
 import { BrowserTimePicker } from './BrowserTimePicker';
 import { popupAuthBrowser } from './popupAuthBrowser';
+import type { PreviewOptions } from './previewOptions';
 
-/** The preview acts as an iPhone, or with `?platform=android` as a phone without push. */
-export function createPreviewAdapters(apiUrl: string) {
-  const query = new URLSearchParams(window.location.search);
-  const platform = query.get('platform') === 'android' ? 'android' : 'ios';
+export function createPreviewAdapters(apiUrl: string, options: PreviewOptions) {
   return {
     ...createStandIns(),
-    config: { apiUrl, appVersion: version, platform },
+    config: { apiUrl, appVersion: version, platform: options.platform },
     authBrowser: popupAuthBrowser,
     crashReporter: { recordError: console.error },
     imagePicker: fileInputImagePicker,
     linkHandler: new BrowserLinkHandler(),
     networkMonitor: browserNetworkMonitor,
-    pushGateway: new BrowserPushGateway(platform),
+    pushGateway: new BrowserPushGateway(options),
     regionalSettingsReader: browserRegionalSettingsReader,
     tokenStore: localStorageTokenStore,
     TimePicker: BrowserTimePicker,

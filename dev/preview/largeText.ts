@@ -1,0 +1,23 @@
+import { Dimensions } from 'react-native';
+import { textStyles } from '../../src/config';
+
+const FONT_SCALE = 2;
+// On a phone, AppText sets this limit through `maxFontSizeMultiplier`.
+const MAX_FONT_SIZE = 42;
+
+function setFontScale(): void {
+  Dimensions.get('window').fontScale = FONT_SCALE;
+}
+
+/** Approximates a phone's 200% text size, which react-native-web lacks. Typed text is not scaled. */
+export function enableLargeText(): void {
+  for (const style of Object.values(textStyles)) {
+    const scale = Math.min(FONT_SCALE, MAX_FONT_SIZE / style.fontSize);
+    Object.assign(style, {
+      fontSize: style.fontSize * scale,
+      lineHeight: style.lineHeight * scale,
+    });
+  }
+  setFontScale();
+  Dimensions.addEventListener('change', setFontScale);
+}

@@ -1,0 +1,7 @@
+import type { createPreviewAdapters } from './createPreviewAdapters';
+
+declare global {
+  interface Window {
+    standIns: ReturnType<typeof createPreviewAdapters>;
+  }
+}

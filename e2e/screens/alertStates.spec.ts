@@ -1,0 +1,86 @@
+import { MINUTE_MS } from '../../src/utils/durations';
+import { test } from '../support/screenFixtures';
+import { BASKETBALL_STICKER, CHROME_ROOKIE } from './sampleListings';
+
+test('alert settings', async ({ app, captureState, user }) => {
+  await app.signIn(user);
+  await app.openTab('Alerts');
+
+  await app.toggleSwitch('Allow alerts');
+  await captureState('alerts-off', 'Alerts are off');
+  await app.toggleSwitch('Allow alerts');
+
+  await app.pressButton('Add a reminder');
+  await captureState('reminder-sheet', 'From 1 minute to 48 hours');
+  await app.getField('Time before the end').fill('15');
+  await app.pressDialogButton('Add reminder');
+  await captureState(
+    'reminder-sheet-invalid',
+    'You already have this reminder',
+  );
+  await app.pressDialogButton('Close');
+
+  await app.pressButton('Send a test');
+  await captureState('alerts-test-sent', 'Test alert sent');
+});
+
+test('history of a group', async ({
+  app,
+  captureState,
+  ebay,
+  phone,
+  server,
+  user,
+}) => {
+  await ebay.watchItems(
+    Array.from({ length: 5 }, (_, index) => ({
+      title: `2017 Red Wave Quarterback Rookie #${261 + index} Mint 9`,
+      endsInSeconds: 1200 + index * 5,
+    })),
+  );
+  await app.signIn(user);
+  await server.advanceClock(6 * MINUTE_MS);
+  await phone.waitForAlerts(5);
+
+  await app.openAlertHistory();
+  await captureState('alert-history-group', 'Sent silently');
+});
+
+test('history of undelivered alerts', async ({
+  app,
+  captureState,
+  ebay,
+  server,
+  user,
+}) => {
+  await ebay.watchItems([CHROME_ROOKIE, BASKETBALL_STICKER]);
+  await app.signIn(user);
+  await user.editPrefs({ quietStart: '19:00', quietEnd: '07:00' });
+  // Passes the first auction's end before the worker can send its 2-minute alert.
+  await server.advanceClock(17 * MINUTE_MS);
+
+  await app.openAlertHistory();
+  await captureState('alert-history-undelivered', 'Not delivered');
+});
+
+test.describe('without notification permission', () => {
+  test.use({ notifications: 'denied' });
+
+  test('banner', async ({ app, captureState, user }) => {
+    await app.signIn(user);
+    await app.openTab('Alerts');
+    await captureState('alerts-permission-denied', 'Open system settings');
+  });
+});
+
+test.describe('without exact alarms', () => {
+  test.use({ platform: 'android', exactAlarms: 'denied' });
+
+  test('banner', async ({ app, captureState, ebay, user }) => {
+    await ebay.watchItem(CHROME_ROOKIE);
+    await app.signIn(user);
+    await captureState('watchlist-exact-alarms-denied', CHROME_ROOKIE.title);
+    await app.openTab('Alerts');
+    await captureState('alerts-exact-alarms-denied', 'Alerts may arrive late');
+  });
+});

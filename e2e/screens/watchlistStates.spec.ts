@@ -1,0 +1,82 @@
+import { MINUTE_MS } from '../../src/utils/durations';
+import { test } from '../support/screenFixtures';
+import {
+  BASKETBALL_STICKER,
+  CHROME_ROOKIE,
+  FINEST_ROOKIE,
+  PRIZM_AUTOGRAPH,
+} from './sampleListings';
+
+test.beforeEach(async ({ app, ebay, user }) => {
+  await ebay.watchItems([
+    CHROME_ROOKIE,
+    BASKETBALL_STICKER,
+    PRIZM_AUTOGRAPH,
+    FINEST_ROOKIE,
+  ]);
+  await app.signIn(user);
+});
+
+test('filters and search', async ({ app, captureState }) => {
+  await app.selectOption('Fixed price');
+  await captureState('watchlist-empty-filter', 'No fixed-price items');
+  await app.selectOption('Ending <1h');
+  await app.searchWatchlist('rookie');
+  await captureState('watchlist-search', CHROME_ROOKIE.title);
+  await app.pressButton('Cancel');
+  await app.searchWatchlist('cricket');
+  await captureState('watchlist-search-empty', 'No matches');
+});
+
+test('selection and bulk edit', async ({ app, captureState }) => {
+  await app.startSelection(CHROME_ROOKIE.title);
+  await captureState('watchlist-selection', '1 selected');
+  await app.pressButton('Select all');
+  await app.pressButton('Deselect all');
+  await captureState('watchlist-selection-empty', '0 selected');
+  await app.pressButton('Select all');
+  await app.pressButton('Alerts off');
+  await captureState('watchlist-undo', 'Alerts off for 4 items');
+});
+
+test('offline', async ({ app, captureState, phone }) => {
+  await phone.runBackgroundTask();
+  await phone.enableAirplaneMode();
+
+  await captureState('watchlist-offline', 'Showing what was last synced');
+  await app.getAlertSwitch(CHROME_ROOKIE.title).click();
+  await app.pressButton('Undo');
+  await app.openItem(CHROME_ROOKIE);
+  await captureState('item-detail-offline', '2 changes will sync later');
+  await app.pressButton('Back');
+  await app.openTab('Alerts');
+  await captureState('alerts-offline', 'Allow alerts');
+  await app.openTab('Settings');
+  await captureState('settings-offline', 'Sync now');
+});
+
+test('eBay outage', async ({ app, captureState, ebay, server }) => {
+  await ebay.failWatchlistCalls();
+
+  await server.advanceClock(5 * MINUTE_MS);
+  await captureState('watchlist-ending', 'Ending…');
+  await server.advanceClock(10 * MINUTE_MS);
+  await app.pressButton('Recently ended');
+  await captureState('recently-ended-last-seen', app.getRow('last seen'));
+  await app.openItem(CHROME_ROOKIE);
+  await captureState(
+    'item-detail-last-seen',
+    'eBay hasn’t confirmed this price',
+  );
+});
+
+test('revoked link', async ({ app, captureState, ebay }) => {
+  await ebay.revokeAccess();
+  await app.syncWatchlist();
+
+  await captureState('watchlist-disconnected', 'eBay is disconnected');
+  await app.openTab('Settings');
+  await captureState('settings-disconnected', 'Your items may be out of date');
+  await app.pressButton(/^Reconnect Your items/);
+  await captureState('connect-again', 'With another account');
+});
