@@ -31,7 +31,7 @@ export const accountRoutes: RouteHandlers = {
       throw new RouteError({
         status: 400,
         code: 'invalid_credentials',
-        message: 'Wrong e-mail or password.',
+        message: 'Wrong email or password.',
       });
     }
     return createSession(data);

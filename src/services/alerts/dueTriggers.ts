@@ -14,8 +14,12 @@ function getRemainingGraceMs(trigger: Trigger): number {
 
 /** Returns the delay after which `settleDueTriggers` should run again. */
 export function getNextCheckDelayMs(triggers: Trigger[]): number {
-  const delaysMs = triggers.map(getRemainingGraceMs);
-  return Math.max(Math.min(...delaysMs, MAX_CHECK_DELAY_MS), SECOND_MS);
+  const delayMs = Math.min(
+    ...triggers.map(getRemainingGraceMs),
+    MAX_CHECK_DELAY_MS,
+  );
+  // An overdue trigger remains only when settling it has failed.
+  return delayMs > 0 ? delayMs : GRACE_PERIOD_MS;
 }
 
 /**

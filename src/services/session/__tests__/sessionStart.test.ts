@@ -31,7 +31,7 @@ describe('starting a session', () => {
 
     await expect(
       services.session.signIn({ ...TEST_LOGIN, password: 'wrong-password' }),
-    ).rejects.toThrow('Wrong e-mail or password.');
+    ).rejects.toThrow('Wrong email or password.');
   });
 
   it('keeps the token out of AsyncStorage', async () => {
