@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
-  spaciousContent: { gap: spacing.xl, paddingBottom: spacing.xxxl },
+  spaciousContent: { gap: spacing.xl, paddingBottom: 72 },
   brand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   introduction: { gap: spacing.md },
   actions: { gap: spacing.md, paddingHorizontal: spacing.sm },

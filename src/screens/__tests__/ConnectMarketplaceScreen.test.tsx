@@ -182,11 +182,11 @@ describe('reconnect', () => {
     await restartApp();
     server.delayRoute('POST /marketplace/link', 5000);
 
-    await act(async () =>
+    act(() => {
       adapters.linkHandler.openDeepLink(
         'goingtwice://marketplace?code=code&state=state',
-      ),
-    );
+      );
+    });
     await advanceTime();
 
     expect(screen.getByRole('heading', { name: 'Connecting' })).toBeVisible();
