@@ -24,7 +24,7 @@ export function ExactAlarmBanner({
       tone="warning"
       icon={AlarmClock}
       title="Alerts may arrive late"
-      message="Allow “Alarms & reminders” to get them on time"
+      message="They need “Alarms & reminders”"
       action={{ label: 'Allow', onPress: onOpenSettings }}
     />
   );

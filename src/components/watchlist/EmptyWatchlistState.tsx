@@ -11,7 +11,7 @@ export function EmptyWatchlistState({ onRefresh }: EmptyWatchlistStateProps) {
   return (
     <EmptyState
       icon={Eye}
-      title="Nothing to count down yet"
+      title="Nothing to count down"
       message="Your watchlist is empty — watch items on the marketplace and they appear here."
       action={{
         label: 'Refresh',

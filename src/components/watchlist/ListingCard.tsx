@@ -62,7 +62,11 @@ const styles = StyleSheet.create({
   },
   compactImage: { width: 60 },
   content: { flex: 1, justifyContent: 'space-between', gap: 3 },
-  besideCornerButton: { paddingEnd: 36 },
+  besideCornerButton: {
+    minHeight: 36,
+    paddingEnd: 36,
+    justifyContent: 'center',
+  },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

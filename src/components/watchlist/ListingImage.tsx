@@ -58,7 +58,7 @@ export function ListingImage({ url, variant, style }: ListingImageProps) {
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', backgroundColor: colors.background },
-  backdrop: { opacity: 0.35, transform: [{ scale: 1.8 }] },
+  backdrop: { opacity: 0.35, transform: [{ scale: 1.35 }] },
   picture: { flex: 1 },
   fallback: {
     alignItems: 'center',

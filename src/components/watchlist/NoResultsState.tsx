@@ -14,7 +14,7 @@ const EMPTY_FILTER_CONTENT = {
   endingSoon: {
     icon: Clock,
     title: 'Nothing ends within the hour',
-    message: 'Auctions appear here for their last 60 minutes.',
+    message: 'Auctions appear here for their last hour.',
   },
   fixedPrice: {
     icon: Tag,

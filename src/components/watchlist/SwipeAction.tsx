@@ -18,7 +18,7 @@ interface SwipeActionProps {
 
 /** The panel that a swipe uncovers. */
 export function SwipeAction({ progress, enablesAlerts }: SwipeActionProps) {
-  // At rest the panel would show through a pressed row.
+  // At rest the panel would show as a fringe around the row's corners.
   const visibilityStyle = useAnimatedStyle(() => ({
     opacity: progress.get() > 0 ? 1 : 0,
   }));

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { radii } from '../../config';
+import { colors, radii } from '../../config';
 import type { WatchItem } from '../../types';
 import { SwipeAction } from './SwipeAction';
 
@@ -43,6 +43,7 @@ export function SwipeableRow({
       enabled={isEnabled}
       overshootRight={false}
       containerStyle={styles.container}
+      childrenContainerStyle={styles.row}
       renderRightActions={progress => (
         <SwipeAction
           progress={progress}
@@ -59,4 +60,6 @@ export function SwipeableRow({
 
 const styles = StyleSheet.create({
   container: { borderRadius: radii.card },
+  // A pressed row is translucent, and the panel must not show through it.
+  row: { borderRadius: radii.card, backgroundColor: colors.background },
 });
