@@ -42,7 +42,7 @@ for platform in ios android; do
   echo "Release bundle ($platform)"
   bundle="$output_directory/$platform.bundle"
   npx react-native bundle --platform "$platform" --entry-file index.js --dev false --minify true \
-    --max-workers 1 --bundle-output "$bundle" --sourcemap-output "$bundle.map" >/dev/null
+    --bundle-output "$bundle" --sourcemap-output "$bundle.map" >/dev/null
   "$python" scripts/native/check_bundle.py "$bundle"
   # -w hides the warnings about globals that React Native defines at run time.
   "$hermesc" -w -O -emit-binary -out "$bundle.hbc" "$bundle"
