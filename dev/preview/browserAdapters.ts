@@ -7,11 +7,16 @@ import type {
 import { FakeLinkHandler } from '../standIns';
 
 const TOKEN_KEY = 'sessionToken';
+const SIGNED_OUT_TOKENS_KEY = 'signedOutTokens';
 
 export const localStorageTokenStore: TokenStore = {
   readToken: async () => localStorage.getItem(TOKEN_KEY),
   writeToken: async token => localStorage.setItem(TOKEN_KEY, token),
   clearToken: async () => localStorage.removeItem(TOKEN_KEY),
+  readSignedOutTokens: async () =>
+    JSON.parse(localStorage.getItem(SIGNED_OUT_TOKENS_KEY) ?? '[]'),
+  writeSignedOutTokens: async tokens =>
+    localStorage.setItem(SIGNED_OUT_TOKENS_KEY, JSON.stringify(tokens)),
 };
 
 export const browserNetworkMonitor: NetworkMonitor = {

@@ -40,6 +40,7 @@ export class FakePushGateway implements PushGateway {
 
   readonly events = new Emitter<AlertEvent>();
   private readonly changes = new Emitter();
+  private readonly pushedAlertIds = new Set<string>();
 
   async requestPushToken() {
     return this.pushRegistration;
@@ -76,6 +77,9 @@ export class FakePushGateway implements PushGateway {
 
   async displayAlert(alert: AlertContent) {
     this.recordCall('displayAlert', alert);
+    if (this.pushedAlertIds.has(alert.id)) {
+      return;
+    }
     this.presentAlert(alert);
     // As on a phone, the call does not wait for the listeners of the delivery event.
     this.emitDelivery(alert);
@@ -128,6 +132,7 @@ export class FakePushGateway implements PushGateway {
     this.scheduledAlerts = omitAlerts(this.scheduledAlerts, [alert.id]);
     const isShown = this.presentedAlerts.some(({ id }) => id === alert.id);
     if (this.registeredToken !== null && !isShown) {
+      this.pushedAlertIds.add(alert.id);
       this.presentAlert(alert);
     }
   }

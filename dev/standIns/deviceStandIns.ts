@@ -40,9 +40,9 @@ export class FakeBackgroundScheduler implements BackgroundScheduler {
 }
 
 export class FakeCrashReporter implements CrashReporter {
-  errors: unknown[] = [];
+  errors: Error[] = [];
 
-  recordError(error: unknown) {
+  recordError(error: Error) {
     this.errors.push(error);
   }
 }
@@ -114,6 +114,7 @@ export class FakeRegionalSettingsReader implements RegionalSettingsReader {
 
 export class FakeTokenStore implements TokenStore {
   token: string | null = null;
+  signedOutTokens: string[] = [];
 
   async readToken() {
     return this.token;
@@ -125,6 +126,14 @@ export class FakeTokenStore implements TokenStore {
 
   async clearToken() {
     this.token = null;
+  }
+
+  async readSignedOutTokens() {
+    return this.signedOutTokens;
+  }
+
+  async writeSignedOutTokens(tokens: string[]) {
+    this.signedOutTokens = tokens;
   }
 }
 

@@ -16,19 +16,18 @@ export function createCrashReporter(): CrashReporter {
   }: typeof Crashlytics = require('@react-native-firebase/crashlytics');
   const crashlytics = getCrashlytics();
 
-  // `getCrashlytics` installs a global handler that would upload an uncaught error's message.
+  // `getCrashlytics` installs a global handler that uploads an error's message, and that ends the
+  // process also for a non-fatal error.
   if (crashlytics.isCrashlyticsCollectionEnabled) {
-    const reportUncaughtError = ErrorUtils.getGlobalHandler();
-    ErrorUtils.setGlobalHandler((error, isFatal) =>
-      reportUncaughtError(sanitizeError(error), isFatal),
-    );
+    const reportCrash = ErrorUtils.getGlobalHandler();
+    ErrorUtils.setGlobalHandler((error, isFatal) => {
+      if (isFatal) {
+        reportCrash(sanitizeError(error), isFatal);
+      } else {
+        recordError(crashlytics, sanitizeError(error));
+      }
+    });
   }
 
-  return {
-    recordError: error =>
-      recordError(
-        crashlytics,
-        error instanceof Error ? error : sanitizeError(error),
-      ),
-  };
+  return { recordError: error => recordError(crashlytics, error) };
 }

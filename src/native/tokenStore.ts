@@ -7,24 +7,33 @@ import {
 } from 'react-native-keychain';
 import type { TokenStore } from '../services/adapters';
 
-const SERVICE = 'com.goingtwice.app.session';
+const SESSION_SERVICE = 'com.goingtwice.app.session';
+const SIGNED_OUT_SERVICE = 'com.goingtwice.app.signed-out-sessions-v1';
+
+async function readSecret(service: string): Promise<string | null> {
+  const credentials = await getGenericPassword({ service });
+  return credentials ? credentials.password : null;
+}
+
+async function writeSecret(service: string, secret: string): Promise<void> {
+  // Background tasks read the secret while the device is locked, so it requires no prompt.
+  await setGenericPassword('session', secret, {
+    service,
+    accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+    storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+  });
+}
 
 export const tokenStore: TokenStore = {
-  async readToken() {
-    const credentials = await getGenericPassword({ service: SERVICE });
-    return credentials ? credentials.password : null;
-  },
-
-  async writeToken(token) {
-    // Background tasks read the token while the device is locked, so it requires no prompt.
-    await setGenericPassword('session', token, {
-      service: SERVICE,
-      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
-    });
-  },
+  readToken: () => readSecret(SESSION_SERVICE),
+  writeToken: token => writeSecret(SESSION_SERVICE, token),
 
   async clearToken() {
-    await resetGenericPassword({ service: SERVICE });
+    await resetGenericPassword({ service: SESSION_SERVICE });
   },
+
+  readSignedOutTokens: async () =>
+    JSON.parse((await readSecret(SIGNED_OUT_SERVICE)) ?? '[]'),
+  writeSignedOutTokens: tokens =>
+    writeSecret(SIGNED_OUT_SERVICE, JSON.stringify(tokens)),
 };

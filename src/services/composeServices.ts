@@ -7,14 +7,15 @@ import { createEditQueue, type Edit } from './edits';
 import { createRequestedItem } from './links';
 import { createMarketplaceLinking, createSync } from './marketplace';
 import { createRefresher } from './refresh';
-import { createSession } from './session';
+import { createSession, createSignOutQueue } from './session';
 
 export type Services = ReturnType<typeof composeServices>;
 
 /** Creates the services and connects them to each other. */
 export function composeServices(adapters: Adapters) {
   const core = createCoreServices(adapters, handleSessionInvalid);
-  const session = createSession({ ...core, clearDeviceState });
+  const signOutQueue = createSignOutQueue(core);
+  const session = createSession({ ...core, signOutQueue, clearDeviceState });
   const editQueue = createEditQueue({
     ...core,
     onEditQueued: handleEditQueued,
@@ -62,7 +63,7 @@ export function composeServices(adapters: Adapters) {
   async function refreshDeviceState(): Promise<void> {
     await session.restoreSession();
     await refresher.refreshTopics(UPDATE_TOPICS);
-    await registerDevice();
+    await Promise.all([registerDevice(), signOutQueue.flushQueue()]);
   }
 
   async function clearDeviceState(): Promise<void> {
@@ -95,7 +96,9 @@ export function composeServices(adapters: Adapters) {
     refresher,
     requestedItem: createRequestedItem(core.sessionState),
     session,
+    signOutQueue,
     sync,
+    systemDisplays,
     updatesSocket,
     refreshDeviceState,
     registerDevice,

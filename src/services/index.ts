@@ -31,5 +31,4 @@ export type { Services } from './composeServices';
 export { createServices } from './createServices';
 export { overlayItemEdits, overlayPrefsEdits } from './edits';
 export type { LinkingState } from './marketplace';
-export { sanitizeError } from './runtime';
 export type { SessionStatus } from './session';

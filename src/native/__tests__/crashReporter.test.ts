@@ -42,3 +42,18 @@ test("an uncaught error reaches Crashlytics's handler without its message", () =
 
   expect(crashlyticsHandler).toHaveBeenCalledWith(new Error('TypeError'), true);
 });
+
+test("an uncaught non-fatal error bypasses Crashlytics's handler, which would end the process", () => {
+  NativeDeviceModule.isFirebaseConfigured.mockReturnValue(true);
+  const crashlyticsHandler = jest.fn();
+  ErrorUtils.setGlobalHandler(crashlyticsHandler);
+  createCrashReporter();
+
+  ErrorUtils.getGlobalHandler()(new TypeError('collector@example.com'), false);
+
+  expect(crashlyticsHandler).not.toHaveBeenCalled();
+  expect(recordError).toHaveBeenCalledWith(
+    expect.anything(),
+    new Error('TypeError'),
+  );
+});

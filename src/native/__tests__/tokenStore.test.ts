@@ -50,3 +50,25 @@ test('clearToken deletes the session entry', async () => {
     service: 'com.goingtwice.app.session',
   });
 });
+
+test.each([
+  [{ password: '["token-1","token-2"]' }, ['token-1', 'token-2']],
+  [false, []],
+])(
+  'readSignedOutTokens reads the keychain result %j as %j',
+  async (result, expectedTokens) => {
+    getGenericPassword.mockResolvedValue(result);
+
+    expect(await tokenStore.readSignedOutTokens()).toEqual(expectedTokens);
+  },
+);
+
+test("writeSignedOutTokens does not replace the next user's token", async () => {
+  await tokenStore.writeSignedOutTokens(['token-1']);
+
+  expect(setGenericPassword.mock.lastCall).toMatchObject([
+    'session',
+    '["token-1"]',
+    { service: 'com.goingtwice.app.signed-out-sessions-v1' },
+  ]);
+});

@@ -37,6 +37,7 @@ export function subscribeToAlertEvents(
       pressedAlertIds.add(ids.alertId);
       await listener({ type: 'pressed', ...ids });
     } else if (type === EventType.DELIVERED && !notification.data?.isUpdate) {
+      pressedAlertIds.delete(ids.alertId);
       if (Platform.OS === 'android') {
         await updateNotificationTray(notification).catch(reportError);
       }

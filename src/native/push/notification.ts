@@ -15,7 +15,6 @@ const ANDROID_DEFAULTS: NotificationAndroid = {
   color: colors.accentFill,
   // Without a press action, Notifee does not open the app.
   pressAction: { id: 'default' },
-  onlyAlertOnce: true,
   groupAlertBehavior: AndroidGroupAlertBehavior.CHILDREN,
 };
 
@@ -27,7 +26,10 @@ function escapeHtml(text: string): string {
     .replace(/>/g, '&gt;');
 }
 
-function buildAndroidContent(alert: AlertContent): Notification {
+function buildAndroidContent(
+  alert: AlertContent,
+  onlyAlertOnce: boolean,
+): Notification {
   const channel = selectChannel(alert);
   const body = escapeHtml(alert.body);
   return {
@@ -36,6 +38,7 @@ function buildAndroidContent(alert: AlertContent): Notification {
     android: {
       ...ANDROID_DEFAULTS,
       channelId: channel.id,
+      onlyAlertOnce,
       category: AndroidCategory.REMINDER,
       showTimestamp: true,
       style: { type: AndroidStyle.BIGTEXT, text: body },
@@ -60,15 +63,21 @@ function buildIosContent(alert: AlertContent): Notification {
   };
 }
 
-/** Optional keys are omitted, because Notifee's validators reject undefined values. */
-export function buildNotification(alert: AlertContent): Notification {
+/**
+ * With `onlyAlertOnce`, Android makes no sound when it replaces a displayed copy of `alert`.
+ * Optional keys are omitted, because Notifee's validators reject undefined values.
+ */
+export function buildNotification(
+  alert: AlertContent,
+  { onlyAlertOnce = true } = {},
+): Notification {
   const { id, watchItemId } = alert;
   return {
     id,
     // The keys of the APNs payload, so that one function reads local and remote events.
     data: { alertId: id, ...(watchItemId !== null && { watchItemId }) },
     ...(Platform.OS === 'android'
-      ? buildAndroidContent(alert)
+      ? buildAndroidContent(alert, onlyAlertOnce)
       : buildIosContent(alert)),
   };
 }

@@ -9,15 +9,31 @@ import { buildGroupSummary } from './notification';
  */
 const MAXIMUM_DISPLAYED_ALERT_COUNT = 16;
 
-async function removeOldestAlerts(): Promise<void> {
-  const excessIds = (await notifee.getDisplayedNotifications())
-    .filter(({ notification }) =>
-      isAlertChannel(notification.android?.channelId),
-    )
+/** Returns the alerts and their group summaries, newest first. */
+async function listDisplayedNotifications(): Promise<Notification[]> {
+  return (await notifee.getDisplayedNotifications())
     .sort((first, second) => Number(second.date) - Number(first.date))
-    .slice(MAXIMUM_DISPLAYED_ALERT_COUNT)
-    .flatMap(({ notification }) => notification.id ?? []);
-  await notifee.cancelDisplayedNotifications(excessIds);
+    .map(({ notification }) => notification)
+    .filter(({ android }) => isAlertChannel(android?.channelId));
+}
+
+async function removeOldestAlerts(): Promise<void> {
+  const notifications = await listDisplayedNotifications();
+  const alerts = notifications.filter(({ android }) => !android?.groupSummary);
+  const excessAlerts = alerts.slice(MAXIMUM_DISPLAYED_ALERT_COUNT);
+
+  // Android removes a summary's alerts with it, so only an empty group loses its summary.
+  const remainingGroupIds = alerts
+    .slice(0, MAXIMUM_DISPLAYED_ALERT_COUNT)
+    .map(({ android }) => android?.groupId);
+  const emptySummaries = notifications.filter(
+    ({ android }) =>
+      android?.groupSummary && !remainingGroupIds.includes(android.groupId),
+  );
+
+  await notifee.cancelDisplayedNotifications(
+    [...excessAlerts, ...emptySummaries].flatMap(({ id }) => id ?? []),
+  );
 }
 
 /** Android only: frees capacity for the next alerts, and stacks `deliveredNotification` in its group. */

@@ -1,6 +1,9 @@
 import notifee from '@notifee/react-native';
-import { Platform } from 'react-native';
-import type { PushGateway } from '../../services/adapters';
+import type {
+  AlertContent,
+  LocalAlert,
+  PushGateway,
+} from '../../services/adapters';
 import type { ErrorReporter } from '../../services/runtime';
 import { NativeDeviceModule } from '../specs';
 import { subscribeToAlertEvents } from './alertEvents';
@@ -14,67 +17,75 @@ import {
 } from './permissions';
 import { buildTrigger } from './trigger';
 
+async function scheduleAlert(alert: LocalAlert): Promise<void> {
+  await createChannels();
+  const trigger = buildTrigger(alert, await canScheduleExactAlarms());
+  const isRecorded = await NativeDeviceModule.recordScheduledAlert(
+    alert.id,
+    trigger.timestamp,
+  );
+  if (!isRecorded) {
+    return;
+  }
+
+  // An alert keeps its id when its time moves, and must sound although its earlier copy is displayed.
+  const notification = buildNotification(alert, { onlyAlertOnce: false });
+  try {
+    await notifee.createTriggerNotification(notification, trigger);
+  } catch (error) {
+    // A record without a trigger would count as shown, and silence the alert's other copies.
+    await NativeDeviceModule.deleteAlertRecords([alert.id]);
+    throw error;
+  }
+}
+
+async function cancelScheduledAlerts(alertIds: string[]): Promise<void> {
+  const pendingIds = await notifee.getTriggerNotificationIds();
+  await notifee.cancelTriggerNotifications(alertIds);
+  // An alert that has fired keeps its record, so that its late push stays silent.
+  await NativeDeviceModule.deleteAlertRecords(
+    alertIds.filter(alertId => pendingIds.includes(alertId)),
+  );
+}
+
+async function displayAlert(alert: AlertContent): Promise<void> {
+  await createChannels();
+  if (await NativeDeviceModule.recordDisplayedAlert(alert.id)) {
+    await notifee.displayNotification(buildNotification(alert));
+  }
+}
+
+async function updateDisplayedAlert(alert: AlertContent): Promise<void> {
+  const displayedNotifications = await notifee.getDisplayedNotifications();
+  if (displayedNotifications.some(({ id }) => id === alert.id)) {
+    const notification = buildNotification(alert);
+    await notifee.displayNotification({
+      ...notification,
+      data: { ...notification.data, isUpdate: 'true' },
+    });
+  }
+}
+
+async function unregisterDevice(): Promise<void> {
+  await NativeDeviceModule.setPushAccepted(false);
+  const pendingIds = await notifee.getTriggerNotificationIds();
+  await notifee.cancelAllNotifications();
+  await NativeDeviceModule.deleteAlertRecords(pendingIds);
+}
+
 export function createPushGateway(reportError: ErrorReporter): PushGateway {
   return {
     requestPushToken: async () =>
       JSON.parse(await NativeDeviceModule.requestPushRegistrationJson()),
-
     register: () => NativeDeviceModule.setPushAccepted(true),
+    unregister: unregisterDevice,
 
-    async unregister() {
-      await NativeDeviceModule.setPushAccepted(false);
-      await notifee.cancelAllNotifications();
-    },
-
-    async schedule(alert) {
-      await createChannels();
-      const trigger = buildTrigger(alert, await canScheduleExactAlarms());
-      if (
-        await NativeDeviceModule.recordScheduledAlert(
-          alert.id,
-          trigger.timestamp,
-        )
-      ) {
-        await notifee.createTriggerNotification(
-          buildNotification(alert),
-          trigger,
-        );
-      }
-    },
-
+    schedule: scheduleAlert,
     listScheduledAlertIds: () => notifee.getTriggerNotificationIds(),
+    cancelScheduledAlerts,
 
-    async cancelScheduledAlerts(alertIds) {
-      const pendingIds = await notifee.getTriggerNotificationIds();
-      await notifee.cancelTriggerNotifications(alertIds);
-      // An alert that has fired keeps its record, so that its late push stays silent.
-      await NativeDeviceModule.deleteAlertRecords(
-        alertIds.filter(alertId => pendingIds.includes(alertId)),
-      );
-    },
-
-    async displayAlert(alert) {
-      await createChannels();
-      if (await NativeDeviceModule.recordDisplayedAlert(alert.id)) {
-        await notifee.displayNotification(buildNotification(alert));
-      }
-    },
-
-    async updateDisplayedAlert(alert) {
-      const displayedNotifications = await notifee.getDisplayedNotifications();
-      if (!displayedNotifications.some(({ id }) => id === alert.id)) {
-        return;
-      }
-      // iOS alerts again for a replaced notification. Android has `onlyAlertOnce`, and must keep the channel.
-      const notification = buildNotification(
-        Platform.OS === 'ios' ? { ...alert, isSilent: true } : alert,
-      );
-      await notifee.displayNotification({
-        ...notification,
-        data: { ...notification.data, isUpdate: 'true' },
-      });
-    },
-
+    displayAlert,
+    updateDisplayedAlert,
     removeDisplayedAlert: alertId =>
       notifee.cancelDisplayedNotification(alertId),
 

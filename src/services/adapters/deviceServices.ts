@@ -12,6 +12,9 @@ export interface TokenStore {
   readToken(): Promise<string | null>;
   writeToken(token: string): Promise<void>;
   clearToken(): Promise<void>;
+  /** The tokens of the sessions that have ended on this phone, but not yet on the server. */
+  readSignedOutTokens(): Promise<string[]>;
+  writeSignedOutTokens(tokens: string[]): Promise<void>;
 }
 
 export interface AuthBrowser {
@@ -39,7 +42,8 @@ export interface BackgroundScheduler {
 }
 
 export interface CrashReporter {
-  recordError(error: unknown): void;
+  /** Takes a result of `sanitizeError`. */
+  recordError(error: Error): void;
 }
 
 export interface RegionalSettingsReader {

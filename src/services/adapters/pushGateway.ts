@@ -49,8 +49,9 @@ export interface PushGateway {
   listScheduledAlertIds(): Promise<string[]>;
   cancelScheduledAlerts(alertIds: string[]): Promise<void>;
 
+  /** Does nothing when a push has already presented `alert`. */
   displayAlert(alert: AlertContent): Promise<void>;
-  /** Replaces the text of an alert that is still displayed, with no sound and no event. */
+  /** Android only: replaces the text of a displayed alert, with no sound and no event. */
   updateDisplayedAlert(alert: AlertContent): Promise<void>;
   removeDisplayedAlert(alertId: string): Promise<void>;
 

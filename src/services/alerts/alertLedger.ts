@@ -1,3 +1,4 @@
+import type { LocalScheduleEntry } from '../../types';
 import type { LocalAlert } from '../adapters';
 import type { Persistence } from '../storage';
 
@@ -10,7 +11,7 @@ export interface AlertOccurrence {
   fireAt: string;
 }
 
-export type Trigger = LocalAlert & AlertOccurrence;
+export type Trigger = LocalAlert & LocalScheduleEntry;
 
 interface LedgerState {
   triggers: Trigger[];

@@ -5,6 +5,7 @@ import { readEditedData, type EditQueue } from '../edits';
 import { createTimer, type ErrorReporter, type ServerClock } from '../runtime';
 import type { SessionState } from '../session';
 import type { Persistence } from '../storage';
+import type { AlertContext } from './alertContext';
 import { createAlertLedger } from './alertLedger';
 import { getNextCheckDelayMs, settleDueTriggers } from './dueTriggers';
 import { displayPublishedAlerts } from './publishedAlerts';
@@ -58,26 +59,40 @@ export function createAlertReconciler({
     }
   }
 
-  async function reconcileAlerts(): Promise<void> {
-    const { signInTimeMs } = sessionState.signInStore.getState();
+  function createContext(): AlertContext {
+    const data = readEditedData(cache, editQueue);
+    return { clock, data, ledger, pushGateway, reportError };
+  }
+
+  async function reconcileTriggers(): Promise<void> {
     const schedule = queryClient.getQueryData(queries.localSchedule.queryKey);
-    if (signInTimeMs === null || !schedule) {
+    if (!sessionState.isSignedIn() || !schedule) {
       return;
     }
-    const alerts =
-      queryClient.getQueryData(queries.publishedAlerts.queryKey) ?? [];
-    const data = readEditedData(cache, editQueue);
-    const context = { clock, data, ledger, pushGateway, reportError };
+    const context = createContext();
 
     await detectEnvironmentChange();
     await settleDueTriggers(context).catch(reportError);
-    await displayPublishedAlerts(context, {
-      alerts,
-      isPushEnabled: schedule.isPushEnabled,
-      signInTimeMs,
-    });
     await scheduler.applySchedule(context, schedule.alerts);
     checkTimer.start(getNextCheckDelayMs(ledger.getTriggers()));
+  }
+
+  async function reconcilePublishedAlerts(): Promise<void> {
+    const { signInTimeMs } = sessionState.signInStore.getState();
+    const schedule = queryClient.getQueryData(queries.localSchedule.queryKey);
+    const alerts = queryClient.getQueryData(queries.publishedAlerts.queryKey);
+    if (signInTimeMs !== null && schedule && alerts) {
+      await displayPublishedAlerts(createContext(), {
+        alerts,
+        isPushEnabled: schedule.isPushEnabled,
+        signInTimeMs,
+      });
+    }
+  }
+
+  async function reconcileAlerts(): Promise<void> {
+    await reconcileTriggers().catch(reportError);
+    await reconcilePublishedAlerts();
   }
 
   async function recordDelivery(alertId: string): Promise<void> {
@@ -94,6 +109,7 @@ export function createAlertReconciler({
 
   return {
     reconcileAlerts: () => runExclusive(reconcileAlerts),
+    reconcileTriggers: () => runExclusive(reconcileTriggers),
     recordDelivery: (alertId: string) =>
       runExclusive(() => recordDelivery(alertId)),
     clearAlerts: () => runExclusive(clearAlerts),

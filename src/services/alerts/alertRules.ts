@@ -42,8 +42,15 @@ export function isAlertDisabled(
   );
 }
 
-/** Whether an alert whose time has passed should still be displayed. */
-export function isAlertRelevant(
+function isAlertExpired(alert: Alert, currentTimeMs: number): boolean {
+  return (
+    alert.kind === 'countdown' &&
+    currentTimeMs - Date.parse(alert.fireAt) > MAX_COUNTDOWN_AGE_MS
+  );
+}
+
+/** Whether an alert that the server has published should still be displayed. */
+export function isPublishedAlertRelevant(
   alert: Alert,
   data: EditedData,
   currentTimeMs: number,
@@ -52,10 +59,26 @@ export function isAlertRelevant(
     return true;
   }
   const item = data.itemsById.get(alert.watchItemId);
-  const isItemActive = item !== undefined && !hasEnded(item, currentTimeMs);
-  const isExpired =
-    alert.kind === 'countdown' &&
-    currentTimeMs - Date.parse(alert.fireAt) > MAX_COUNTDOWN_AGE_MS;
+  return (
+    item !== undefined &&
+    !hasEnded(item, currentTimeMs) &&
+    !isAlertExpired(alert, currentTimeMs) &&
+    !isAlertDisabled(alert, data)
+  );
+}
 
-  return isItemActive && !isExpired && !isAlertDisabled(alert, data);
+/**
+ * Whether a due trigger should still be displayed. Its item need not be cached, because the
+ * watchlist request can fail while the schedule's succeeds.
+ */
+export function isTriggerRelevant(
+  trigger: Trigger,
+  data: EditedData,
+  currentTimeMs: number,
+): boolean {
+  return (
+    !hasEnded(trigger, currentTimeMs) &&
+    !isAlertExpired(trigger, currentTimeMs) &&
+    !isAlertDisabled(trigger, data)
+  );
 }

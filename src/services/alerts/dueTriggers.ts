@@ -1,7 +1,7 @@
 import { HOUR_MS, SECOND_MS } from '../../utils';
 import type { AlertContext } from './alertContext';
 import type { Trigger } from './alertLedger';
-import { isAlertRelevant } from './alertRules';
+import { isTriggerRelevant } from './alertRules';
 
 /** How long the OS has to fire a trigger before the app displays the alert itself. */
 const GRACE_PERIOD_MS = 5 * SECOND_MS;
@@ -43,7 +43,7 @@ export async function settleDueTriggers({
         continue;
       }
       await pushGateway.cancelScheduledAlerts([trigger.id]);
-      if (isAlertRelevant(trigger, data, clock.getCurrentTimeMs())) {
+      if (isTriggerRelevant(trigger, data, clock.getCurrentTimeMs())) {
         await pushGateway.displayAlert(trigger);
       }
     }

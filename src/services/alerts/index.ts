@@ -10,8 +10,9 @@ export { createAlertReconciler, type AlertReconciler } from './alertReconciler';
 export {
   hasEnded,
   isAlertDisabled,
-  isAlertRelevant,
+  isPublishedAlertRelevant,
   isTriggerDue,
+  isTriggerRelevant,
 } from './alertRules';
 export { getNextCheckDelayMs, settleDueTriggers } from './dueTriggers';
 export { displayPublishedAlerts } from './publishedAlerts';

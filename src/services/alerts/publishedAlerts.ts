@@ -1,6 +1,10 @@
 import type { ScheduledAlert } from '../../types';
+import { SECOND_MS } from '../../utils';
 import type { AlertContext } from './alertContext';
-import { isAlertRelevant, isTriggerDue } from './alertRules';
+import { isPublishedAlertRelevant, isTriggerDue } from './alertRules';
+
+/** A push that has not arrived by then counts as lost: APNs keeps only one for an offline phone. */
+const PUSH_TIMEOUT_MS = 30 * SECOND_MS;
 
 interface PublishedAlerts {
   /** Newest first. */
@@ -9,7 +13,7 @@ interface PublishedAlerts {
   signInTimeMs: number;
 }
 
-async function displayOnce(
+async function displayMissedAlert(
   { ledger, pushGateway }: AlertContext,
   alert: ScheduledAlert,
 ): Promise<void> {
@@ -30,19 +34,21 @@ export async function displayPublishedAlerts(
   { alerts, isPushEnabled, signInTimeMs }: PublishedAlerts,
 ): Promise<void> {
   const { clock, data, ledger, reportError } = context;
-  const newAlerts = alerts.filter(
-    alert =>
-      Date.parse(alert.sentAt ?? alert.fireAt) >= signInTimeMs &&
-      isAlertRelevant(alert, data, clock.getCurrentTimeMs()) &&
-      !ledger.findShownAlert(alert.id),
-  );
+  const currentTimeMs = clock.getCurrentTimeMs();
 
-  for (const alert of newAlerts.reverse()) {
-    if (!isPushEnabled) {
-      await displayOnce(context, alert).catch(reportError);
-    } else if (alert.status === 'sent' && !ledger.findTrigger(alert.id)) {
-      // Recorded so that it is not displayed again if push becomes unavailable.
-      await ledger.recordShownAlert(alert);
-    }
+  const missedAlerts = alerts.filter(alert => {
+    const publishTimeMs = Date.parse(alert.sentAt ?? alert.fireAt);
+    const isPushExpected =
+      isPushEnabled && currentTimeMs < publishTimeMs + PUSH_TIMEOUT_MS;
+    return (
+      publishTimeMs >= signInTimeMs &&
+      !isPushExpected &&
+      !ledger.findShownAlert(alert.id) &&
+      isPublishedAlertRelevant(alert, data, currentTimeMs)
+    );
+  });
+
+  for (const alert of missedAlerts.reverse()) {
+    await displayMissedAlert(context, alert).catch(reportError);
   }
 }

@@ -1,7 +1,7 @@
 import type { LocalScheduleEntry } from '../../types';
 import type { AlertContext } from './alertContext';
 import type { Trigger } from './alertLedger';
-import { isAlertDisabled, isAlertRelevant, isTriggerDue } from './alertRules';
+import { isAlertDisabled, isTriggerRelevant, isTriggerDue } from './alertRules';
 
 /** A smaller skew correction does not recreate a trigger. */
 const SKEW_TOLERANCE_MS = 500;
@@ -31,7 +31,7 @@ async function cancelObsoleteTriggers(
   const dueTriggers = triggers.filter(
     trigger =>
       (isTriggerDue(trigger) || Date.parse(trigger.fireAt) <= currentTimeMs) &&
-      isAlertRelevant(trigger, data, currentTimeMs),
+      isTriggerRelevant(trigger, data, currentTimeMs),
   );
 
   const obsoleteIds = new Set([

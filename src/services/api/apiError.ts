@@ -44,6 +44,10 @@ export function isPermanentError(error: unknown): error is ApiError {
   );
 }
 
+export function isInvalidSessionError(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 401;
+}
+
 /** A `catch` handler for a request whose failure needs no action. Other errors are rethrown. */
 export function ignoreApiError(error: unknown): void {
   if (!(error instanceof ApiError)) {

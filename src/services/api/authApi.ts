@@ -3,7 +3,10 @@ import type { HttpClient } from './httpClient';
 
 type TokenResponse = ApiSchemas['TokenResponse'];
 
-export function createAuthApi({ requestBody }: HttpClient) {
+export function createAuthApi({
+  requestBody,
+  sendRequestWithToken,
+}: HttpClient) {
   return {
     signUp: (data: ApiSchemas['SignUpRequest']) =>
       requestBody<TokenResponse>('POST', '/auth/signup', { data }),
@@ -20,7 +23,7 @@ export function createAuthApi({ requestBody }: HttpClient) {
     resetPassword: (data: ApiSchemas['ResetPasswordRequest']) =>
       requestBody<TokenResponse>('POST', '/auth/reset', { data }),
 
-    // Has no abort signal, because it must outlive the session that it ends.
-    signOut: () => requestBody('POST', '/auth/signout', { signal: undefined }),
+    signOut: (token: string) =>
+      sendRequestWithToken(token, { method: 'POST', url: '/auth/signout' }),
   };
 }

@@ -5,7 +5,12 @@ import axios, {
 } from 'axios';
 import { SECOND_MS } from '../../utils';
 import type { ConnectionStore, ErrorReporter, ServerClock } from '../runtime';
-import { ApiError, convertToApiError, type ErrorBody } from './apiError';
+import {
+  ApiError,
+  convertToApiError,
+  isInvalidSessionError,
+  type ErrorBody,
+} from './apiError';
 import type { Credentials } from './credentials';
 
 const REQUEST_TIMEOUT_MS = 15 * SECOND_MS;
@@ -36,10 +41,9 @@ export function createHttpClient({
     paramsSerializer: { indexes: null },
   });
 
-  async function getAuthorizationHeader(): Promise<string | undefined> {
+  async function loadSessionToken(): Promise<string | null> {
     try {
-      const token = await credentials.loadToken();
-      return token ? `Bearer ${token}` : undefined;
+      return await credentials.loadToken();
     } catch (error) {
       reportError(error);
       throw new ApiError({
@@ -58,19 +62,15 @@ export function createHttpClient({
     }
   }
 
-  /**
-   * Rejects with an `ApiError`. A request is aborted when its session ends, so neither its data
-   * nor its 401 can reach a later session.
-   */
-  async function sendRequest<Body>(
+  /** Rejects with an `ApiError`. The outcome has no effect on the current session. */
+  async function sendRequestWithToken<Body>(
+    token: string | null,
     config: AxiosRequestConfig,
   ): Promise<AxiosResponse<Body>> {
-    const signal = credentials.getSessionSignal();
-    const authorization = await getAuthorizationHeader();
+    const authorization = token ? `Bearer ${token}` : undefined;
     const requestTimeMs = Date.now();
     try {
       const response = await axiosInstance.request<Body>({
-        signal,
         ...config,
         headers: { ...config.headers, Authorization: authorization },
       });
@@ -87,10 +87,26 @@ export function createHttpClient({
       if (apiError.code === 'unreachable') {
         connectionStore.setState({ isOffline: true });
       }
-      if (apiError.status === 401 && !signal.aborted) {
+      throw apiError;
+    }
+  }
+
+  /**
+   * Sends a request of the current session. It is aborted when that session ends, so neither its
+   * data nor its 401 can reach a later session.
+   */
+  async function sendRequest<Body>(
+    config: AxiosRequestConfig,
+  ): Promise<AxiosResponse<Body>> {
+    const signal = credentials.getSessionSignal();
+    const token = await loadSessionToken();
+    try {
+      return await sendRequestWithToken<Body>(token, { ...config, signal });
+    } catch (error) {
+      if (isInvalidSessionError(error) && !signal.aborted) {
         onSessionInvalid();
       }
-      throw apiError;
+      throw error;
     }
   }
 
@@ -103,5 +119,5 @@ export function createHttpClient({
     return response.data;
   }
 
-  return { sendRequest, requestBody };
+  return { sendRequest, sendRequestWithToken, requestBody };
 }

@@ -4,6 +4,7 @@ export {
   ApiError,
   convertToApiError,
   ignoreApiError,
+  isInvalidSessionError,
   isPermanentError,
   type ErrorBody,
 } from './apiError';

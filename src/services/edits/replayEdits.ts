@@ -1,4 +1,9 @@
-import { isPermanentError, type Api, type ApiError } from '../api';
+import {
+  isInvalidSessionError,
+  isPermanentError,
+  type Api,
+  type ApiError,
+} from '../api';
 import type { ServerCache } from '../cache';
 import type { UserNotices } from '../runtime';
 import type { QueuedEdit } from './edit';
@@ -76,7 +81,7 @@ export async function replayEdits({
       applyEditToCache(cache, edit);
     } catch (error) {
       // A 401 has ended the session, so no user remains to notify.
-      if (!isPermanentError(error) || error.status === 401) {
+      if (!isPermanentError(error) || isInvalidSessionError(error)) {
         throw error;
       }
       notices.publishNotice(describeRefusal(error));

@@ -9,6 +9,7 @@ export function subscribeToAppLifecycle(services: Services): void {
     refresher,
     reportError,
     sessionState,
+    signOutQueue,
     sync,
     updatesSocket,
   } = services;
@@ -54,18 +55,26 @@ export function subscribeToAppLifecycle(services: Services): void {
     }
   }
 
+  function handleConnection(): void {
+    signOutQueue.flushQueue();
+    if (isActive) {
+      startUpdates().catch(reportError);
+    }
+  }
+
   sessionState.statusStore.subscribe(handleStateChange);
   foregroundStore.subscribe(handleStateChange);
   // Storage can be unreadable in a process that started before the phone's first unlock.
   foregroundStore.subscribe(services.session.restoreSession);
+  foregroundStore.subscribe(signOutQueue.flushQueue);
   services.connectionStore.subscribe(({ isOffline }, previousState) => {
     if (isOffline && !previousState.isOffline && isActive) {
       refresher.scheduleRetry();
     }
   });
   services.adapters.networkMonitor.subscribeToConnectivity(isConnected => {
-    if (isConnected && isActive) {
-      startUpdates().catch(reportError);
+    if (isConnected) {
+      handleConnection();
     }
   });
 }

@@ -31,15 +31,24 @@ export function subscribeToDeviceEvents(services: Services): void {
     }
   }
 
+  async function handleActivityChange(): Promise<void> {
+    await session.restoreSession();
+    if (sessionState.statusStore.getState().status === 'signedOut') {
+      // The server starts activities by push until the sign-out reaches it.
+      await services.systemDisplays.clearDisplays();
+      await services.signOutQueue.flushQueue();
+    } else {
+      await services.registerDevice();
+    }
+  }
+
   adapters.pushGateway.subscribeToEvents(event =>
     runIfSignedIn(() => handleAlertEvent(event)),
   );
   adapters.linkHandler.subscribeToDeepLinks(url =>
     runIfSignedIn(() => handleDeepLink(url)),
   );
-  adapters.liveActivityController.subscribeToState(() =>
-    runIfSignedIn(services.registerDevice),
-  );
+  adapters.liveActivityController.subscribeToState(handleActivityChange);
   adapters.backgroundScheduler.registerPeriodicTask(
     services.refreshDeviceState,
   );

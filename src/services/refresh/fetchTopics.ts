@@ -5,13 +5,14 @@ import { ALERT_LISTS_QUERY_KEY, type ServerCache } from '../cache';
 export function fetchTopics(
   { queryClient, queries }: ServerCache,
   topics: ReadonlySet<UpdateTopic>,
+  onScheduleFetched: () => Promise<void>,
 ): Promise<unknown>[] {
   // Without this, data counts as fresh for as long as the device clock was set back.
   queryClient.invalidateQueries({ refetchType: 'none' });
 
   // The server's two selections also change as time passes.
   const requests: Promise<unknown>[] = [
-    queryClient.query(queries.localSchedule),
+    queryClient.query(queries.localSchedule).then(onScheduleFetched),
     queryClient.query(queries.liveActivities),
   ];
 

@@ -91,7 +91,10 @@ export function createRefresher(dependencies: Dependencies) {
       return;
     }
 
-    const readErrors = await collectErrors(fetchTopics(cache, topics));
+    // The OS can suspend a background process before the slowest response, so the refill goes first.
+    const readErrors = await collectErrors(
+      fetchTopics(cache, topics, alertReconciler.reconcileTriggers),
+    );
     if (sessionSignal.aborted) {
       return;
     }

@@ -1,6 +1,7 @@
-export { createSession, type Session } from './session';
+export { createSession } from './session';
 export {
   createSessionState,
   type SessionState,
   type SessionStatus,
 } from './sessionState';
+export { createSignOutQueue, type SignOutQueue } from './signOutQueue';

@@ -1,10 +1,11 @@
 import type { ApiSchemas } from '../../types';
 import { coalesceCalls } from '../../utils';
-import { ApiError, ignoreApiError, type Api, type Credentials } from '../api';
+import { ApiError, type Api, type Credentials } from '../api';
 import type { ServerCache } from '../cache';
-import { type ErrorReporter, type ServerClock } from '../runtime';
+import type { ErrorReporter, ServerClock } from '../runtime';
 import type { Persistence } from '../storage';
 import type { SessionState } from './sessionState';
+import type { SignOutQueue } from './signOutQueue';
 
 interface Dependencies {
   api: Api;
@@ -14,10 +15,9 @@ interface Dependencies {
   persistence: Persistence;
   reportError: ErrorReporter;
   sessionState: SessionState;
+  signOutQueue: SignOutQueue;
   clearDeviceState: () => Promise<void>;
 }
-
-export type Session = ReturnType<typeof createSession>;
 
 export function createSession({
   api,
@@ -27,6 +27,7 @@ export function createSession({
   persistence,
   reportError,
   sessionState: { statusStore, signInStore },
+  signOutQueue,
   clearDeviceState,
 }: Dependencies) {
   let cleanup: Promise<unknown> = Promise.resolve();
@@ -42,6 +43,13 @@ export function createSession({
     ];
     cleanup = Promise.all(steps.map(step => step.catch(reportError)));
     await cleanup;
+  }
+
+  /** Ends the session on this phone at once, and on the server when that is reachable. */
+  async function signOut(): Promise<void> {
+    await signOutQueue.enqueueCurrentToken().catch(reportError);
+    await endSession();
+    signOutQueue.flushQueue();
   }
 
   async function startSession({
@@ -63,12 +71,12 @@ export function createSession({
 
   async function loadStoredSession(): Promise<void> {
     await persistence.restoreStores();
-    // The iOS keychain survives a reinstall, so a token without a sign-in time is discarded.
+    // The iOS keychain survives a reinstall, so a token without a sign-in time is signed out.
     if (
       signInStore.getState().signInTimeMs === null ||
       (await isTokenMissing())
     ) {
-      await endSession();
+      await signOut();
       return;
     }
     await cache.restoreCache();
@@ -81,12 +89,6 @@ export function createSession({
       await loadStoredSession().catch(reportError);
     }
   });
-
-  async function signOut(): Promise<void> {
-    // The request takes the token at once, and the sign-out does not wait for its response.
-    api.auth.signOut().catch(ignoreApiError);
-    await endSession();
-  }
 
   async function deleteAccount(): Promise<void> {
     try {

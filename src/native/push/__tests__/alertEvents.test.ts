@@ -60,6 +60,15 @@ test('a launch press that also arrives as an event is reported once', async () =
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
+test('a press is reported again after the same alert was delivered again', async () => {
+  await subscribeListener({ initialNotification: NOTIFICATION });
+  await emitEvent(EventType.DELIVERED, NOTIFICATION);
+
+  await emitEvent(EventType.PRESS, NOTIFICATION);
+
+  expect(listener.mock.lastCall).toMatchObject([{ type: 'pressed' }]);
+});
+
 test('an alert without an item has a null watchItemId', async () => {
   await subscribeListener();
 

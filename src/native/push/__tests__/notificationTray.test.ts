@@ -5,12 +5,28 @@ jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock'),
 );
 
-/** Oldest first. */
-function setDisplayedNotifications(count, channelId) {
+const SUMMARY = {
+  id: 'summary-thread-1',
+  android: {
+    channelId: 'silent-alerts',
+    groupId: 'thread-1',
+    groupSummary: true,
+  },
+};
+
+function buildNotifications(count, android) {
+  return Array.from({ length: count }, (_value, index) => ({
+    id: `notification-${index}`,
+    android,
+  }));
+}
+
+/** `notifications` is oldest first. */
+function setDisplayedNotifications(notifications) {
   notifee.getDisplayedNotifications.mockResolvedValueOnce(
-    Array.from({ length: count }, (_value, index) => ({
+    notifications.map((notification, index) => ({
       date: String(index * 1000),
-      notification: { id: `notification-${index}`, android: { channelId } },
+      notification,
     })),
   );
 }
@@ -18,7 +34,9 @@ function setDisplayedNotifications(count, channelId) {
 afterEach(() => jest.clearAllMocks());
 
 test('alerts older than the newest 16 are removed', async () => {
-  setDisplayedNotifications(18, 'countdown-alerts');
+  setDisplayedNotifications(
+    buildNotifications(18, { channelId: 'countdown-alerts' }),
+  );
 
   await updateNotificationTray({});
 
@@ -29,11 +47,39 @@ test('alerts older than the newest 16 are removed', async () => {
 });
 
 test('ongoing countdowns are never removed', async () => {
-  setDisplayedNotifications(18, 'ongoing-countdowns');
+  setDisplayedNotifications(
+    buildNotifications(18, { channelId: 'ongoing-countdowns' }),
+  );
 
   await updateNotificationTray({});
 
   expect(notifee.cancelDisplayedNotifications).toHaveBeenCalledWith([]);
+});
+
+test('an old summary is kept, because Android would remove its alerts with it', async () => {
+  setDisplayedNotifications([
+    SUMMARY,
+    ...buildNotifications(17, {
+      channelId: 'countdown-alerts',
+      groupId: 'thread-1',
+    }),
+  ]);
+
+  await updateNotificationTray({});
+
+  expect(notifee.cancelDisplayedNotifications).toHaveBeenCalledWith([
+    'notification-0',
+  ]);
+});
+
+test('a summary with no remaining alert is removed', async () => {
+  setDisplayedNotifications([SUMMARY]);
+
+  await updateNotificationTray({});
+
+  expect(notifee.cancelDisplayedNotifications).toHaveBeenCalledWith([
+    'summary-thread-1',
+  ]);
 });
 
 test('a grouped alert gets a silent summary', async () => {

@@ -85,6 +85,33 @@ describe('without push, a countdown alert is presented once', () => {
   });
 });
 
+describe('while the watchlist request fails', () => {
+  async function startAtFireTime() {
+    const scenario = await startAlertScenario({
+      prepare: ({ server }) =>
+        server.failRoute('GET /watchlist', { status: 500 }),
+    });
+    await advanceUntil('01:05:00');
+    return scenario;
+  }
+
+  it('keeps a due trigger that the server has marked sent', async () => {
+    const { getScheduledIds, markAlertSent } = await startAtFireTime();
+
+    await markAlertSent();
+
+    expect(getScheduledIds()).toEqual(['alert-1']);
+  });
+
+  it('displays a trigger that the OS has not fired', async () => {
+    const { getPresentedIds } = await startAtFireTime();
+
+    await advanceUntil('01:05:05');
+
+    expect(getPresentedIds()).toEqual(['alert-1']);
+  });
+});
+
 describe('a trigger that the OS has not fired', () => {
   it('is displayed by the app after 5 s, also offline', async () => {
     const { getPresentedIds, getScheduledIds, setOffline } =

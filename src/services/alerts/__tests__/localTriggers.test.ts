@@ -83,12 +83,25 @@ describe('scheduling', () => {
     expect(getScheduledIds()).toEqual(['alert-1']);
   });
 
+  it('schedules without waiting for a slow watchlist response', async () => {
+    const { getScheduledIds, server, services } = await startAlertScenario();
+    server.data.localAlerts = [FINAL_ALERT];
+    server.delayRoute('GET /watchlist', 14_000);
+
+    services.refreshDeviceState();
+    await advanceTime();
+
+    expect(getScheduledIds()).toEqual(['alert-2']);
+  });
+
   it('schedules the other alerts when the OS rejects one', async () => {
     const { getScheduledIds, pushGateway, server, services } =
       await startAlertScenario({ data: { localAlerts: [] } });
-    jest
-      .spyOn(pushGateway, 'schedule')
-      .mockRejectedValueOnce(new Error('Trigger rejected'));
+    const scheduleAlert = pushGateway.schedule.bind(pushGateway);
+    pushGateway.schedule = alert =>
+      alert.id === 'alert-1'
+        ? Promise.reject(new Error('Trigger rejected'))
+        : scheduleAlert(alert);
     server.data.localAlerts = [COUNTDOWN_ALERT, FINAL_ALERT];
 
     await services.refreshDeviceState();
