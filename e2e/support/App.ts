@@ -46,7 +46,10 @@ export class App {
 
   /** Returns the rows from top to bottom. FlashList recycles cells, so document order differs. */
   getRowTitles() {
-    return this.getRow('').evaluateAll((rows: HTMLElement[]) =>
+    const itemRows = this.page
+      .getByRole('button')
+      .filter({ has: this.page.getByTestId('listing-image') });
+    return itemRows.evaluateAll((rows: HTMLElement[]) =>
       rows
         .sort(
           (first, second) =>

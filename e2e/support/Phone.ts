@@ -28,6 +28,10 @@ export class Phone {
     await this.page.route(`${PREVIEW_URL}/**`, async route =>
       route.fulfill({ response: await route.fetch() }),
     );
+    // Chromium treats a page served that way as remote, which needs a permission to call localhost.
+    await this.page
+      .context()
+      .grantPermissions(['local-network-access'], { origin: PREVIEW_URL });
     await this.page.context().setOffline(true);
   }
 
