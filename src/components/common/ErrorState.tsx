@@ -12,7 +12,7 @@ interface ErrorStateProps extends PropsWithChildren {
 
 export function ErrorState({
   title,
-  message = 'Check your connection, then try again.',
+  message = 'Check your connection and try again.',
   onRetry,
   isRetrying,
   children,

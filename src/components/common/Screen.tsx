@@ -55,6 +55,8 @@ export function Screen({
       <View style={styles.fill}>
         {isScrollable ? (
           <ScrollView
+            // Lets a hardware keyboard scroll a screen that has no control.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.scrollContent, contentStyle]}
           >

@@ -33,7 +33,7 @@ export function MarketplaceSection({
 }: MarketplaceSectionProps) {
   const isActive = link.status === 'active';
   return (
-    <Section title="eBay account">
+    <Section title="Linked account">
       <RowGroup>
         <IconRow
           icon={Link}
