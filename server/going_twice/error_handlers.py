@@ -20,7 +20,7 @@ from going_twice.errors import (
     RequestTooLargeError,
     ServiceUnavailableError,
 )
-from going_twice.middleware import SERVER_TIME_HEADER, format_server_time
+from going_twice.middleware import create_common_headers
 
 logger = logging.getLogger(__name__)
 
@@ -81,8 +81,8 @@ async def handle_database_error(request: Request, error: Exception) -> Response:
 
 async def handle_unexpected_error(request: Request, error: Exception) -> Response:
     # Starlette calls this handler outside all middleware, then re-raises `error` for logging.
-    server_time = format_server_time(request.app.state.services.clock)
-    return create_error_response(ApiError(headers={SERVER_TIME_HEADER: server_time}))
+    headers = create_common_headers(request.app.state.services.clock)
+    return create_error_response(ApiError(headers=headers))
 
 
 EXCEPTION_HANDLERS: dict[int | type[Exception], Callable[..., Any]] = {

@@ -24,7 +24,7 @@ from going_twice.errors import (
 from going_twice.feedback.routes import router as feedback_router
 from going_twice.feedback.screenshots import MAX_SCREENSHOT_BYTES
 from going_twice.health import router as health_router
-from going_twice.middleware import BodyLimitMiddleware, ServerTimeMiddleware
+from going_twice.middleware import BodyLimitMiddleware, CommonHeadersMiddleware
 from going_twice.watchlist.routes import router as watchlist_router
 from going_twice.workflows.account.routes import router as account_router
 from going_twice.workflows.edits.routes import router as edit_router
@@ -88,5 +88,5 @@ def create_app(services: Services) -> FastAPI:
         max_bytes_by_path={"/feedback": MAX_BODY_BYTES + MAX_SCREENSHOT_BYTES},
     )
     app.add_middleware(GZipMiddleware, compresslevel=1)
-    app.add_middleware(ServerTimeMiddleware, clock=services.clock)
+    app.add_middleware(CommonHeadersMiddleware, clock=services.clock)
     return app

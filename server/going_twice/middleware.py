@@ -11,24 +11,28 @@ from going_twice.clock import Clock
 SERVER_TIME_HEADER = "X-Server-Time"
 
 
-def format_server_time(clock: Clock) -> str:
-    return clock.get_current_time().isoformat(timespec="milliseconds").replace("+00:00", "Z")
+def create_common_headers(clock: Clock) -> dict[str, str]:
+    server_time = clock.get_current_time().isoformat(timespec="milliseconds")
+    return {
+        # The app corrects its clock from this.
+        SERVER_TIME_HEADER: server_time.replace("+00:00", "Z"),
+        # The phone's HTTP cache would keep a user's data after sign-out.
+        "Cache-Control": "no-store",
+    }
 
 
-class ServerTimeMiddleware:
-    """Adds the time at which each response starts, from which the app corrects its clock."""
-
+class CommonHeadersMiddleware:
     def __init__(self, app: ASGIApp, clock: Clock) -> None:
         self._app = app
         self._clock = clock
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        async def send_with_server_time(message: Message) -> None:
+        async def send_with_headers(message: Message) -> None:
             if message["type"] == "http.response.start":
-                MutableHeaders(scope=message)[SERVER_TIME_HEADER] = format_server_time(self._clock)
+                MutableHeaders(scope=message).update(create_common_headers(self._clock))
             await send(message)
 
-        await self._app(scope, receive, send_with_server_time)
+        await self._app(scope, receive, send_with_headers)
 
 
 class BodyLimitMiddleware:

@@ -48,3 +48,10 @@ async def test_large_response_is_compressed(client):
     response = await client.get("/openapi.json", headers={"Accept-Encoding": "gzip"})
 
     assert response.headers["Content-Encoding"] == "gzip"
+
+
+@pytest.mark.parametrize("path", ["/account", "/watchlist", "/unknown"])
+async def test_response_forbids_caching(user, path):
+    response = await user.client.get(path)
+
+    assert response.headers["Cache-Control"] == "no-store"

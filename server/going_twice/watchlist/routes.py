@@ -31,7 +31,7 @@ async def get_watchlist(
         version = await session.scalar(select(User.watchlist_version).where(User.id == user_id))
         entity_tag = f'"{user_id.hex}-{state}-{version}"'
         # Weak, because compression changes the bytes.
-        headers = {"ETag": f"W/{entity_tag}", "Cache-Control": "private, no-store"}
+        headers = {"ETag": f"W/{entity_tag}"}
         if entity_tag in if_none_match:
             return Response(status_code=304, headers=headers)
         content = await load_watchlist_json(session, user_id, ItemState(state))
