@@ -47,14 +47,23 @@ def group_alerts(
     return list(alerts_by_id.values())
 
 
-def _find_auction_sequences(auctions: Iterable[Auction]) -> list[list[Auction]]:
+def split_into_sequences(auctions: Iterable[Auction]) -> list[list[Auction]]:
+    """Order `auctions` by end time, and split them at each gap above `MAX_GROUP_GAP`."""
     sequences: list[list[Auction]] = []
     for auction in sorted(auctions, key=lambda auction: (auction.end_time, auction.id)):
         if sequences and auction.end_time - sequences[-1][-1].end_time <= MAX_GROUP_GAP:
             sequences[-1].append(auction)
         else:
             sequences.append([auction])
-    return [sequence for sequence in sequences if len(sequence) >= MIN_GROUP_SIZE]
+    return sequences
+
+
+def is_delayed(alert: PlannedAlert) -> bool:
+    return (
+        alert.status is AlertStatus.PENDING
+        and alert.fire_at > alert.nominal_fire_at
+        and not is_final_offset(alert.offset_minutes)
+    )
 
 
 def _create_groups(
@@ -64,7 +73,9 @@ def _create_groups(
         alert for alert in planned_alerts if alert.status is AlertStatus.PENDING
     )
     fired_alerts = _index_countdown_alerts(planning_input.fired_alerts)
-    for auctions in _find_auction_sequences(planning_input.auctions.values()):
+    for auctions in split_into_sequences(planning_input.auctions.values()):
+        if len(auctions) < MIN_GROUP_SIZE:
+            continue
         yield _Group(
             thread_id=f"group-{auctions[0].id}",
             pending_alerts=_join_alerts(auctions, pending_alerts),
@@ -142,13 +153,7 @@ def _merge_delayed_alerts(
     end_times: dict[UUID | None, datetime] = {
         auction.id: auction.end_time for auction in auctions.values()
     }
-    delayed_alerts = [
-        alert
-        for alert in alerts
-        if alert.status is AlertStatus.PENDING
-        and alert.fire_at > alert.nominal_fire_at
-        and not is_final_offset(alert.offset_minutes)
-    ]
+    delayed_alerts = [alert for alert in alerts if is_delayed(alert)]
     delayed_alerts.sort(
         key=lambda alert: (
             end_times.get(alert.watch_item_id, NO_END_TIME),

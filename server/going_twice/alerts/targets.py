@@ -1,6 +1,7 @@
 """Target alerts: one alert each time an item's price becomes at most its target."""
 
 from datetime import datetime
+from uuid import UUID
 
 from sqlmodel import col, func, or_, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -38,15 +39,18 @@ async def update_target_alerts(session: AsyncSession, user: User, current_time: 
             target_notified_at=None
         )
     )
-    notices = []
+    met_item_ids: set[UUID] = set()
     if (await load_prefs(session, user.id)).enabled:
         met_rows = await session.exec(
             update_items.where(
                 ~is_notified, IS_TARGET_MET, IS_ITEM_ALERTING, is_item_unexpired(current_time)
             ).values(target_notified_at=current_time)
         )
-        notices = [AlertRequest(row.id, AlertKind.TARGET, current_time) for row in met_rows]
+        met_item_ids = set(met_rows.scalars())
 
-    if notices or reset_rows.first():
-        await reschedule_alerts(session, user, current_time, notices)
+    if changed_item_ids := met_item_ids.union(reset_rows.scalars()):
+        notices = [
+            AlertRequest(item_id, AlertKind.TARGET, current_time) for item_id in met_item_ids
+        ]
+        await reschedule_alerts(session, user, current_time, notices, changed_item_ids)
         await mark_watchlist_changed(session, user)

@@ -1,6 +1,6 @@
 """Applies edits of item settings. The caller's `session` must have locked the user's row."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Set
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -52,7 +52,7 @@ async def edit_item(
             )
 
     item.sqlmodel_update({**changes, "field_edit_times": edit_times})
-    await _propagate_item_changes(session, user, current_time)
+    await _propagate_item_changes(session, user, {item.id}, current_time)
     await session.refresh(item)
     return item
 
@@ -79,7 +79,7 @@ async def edit_items(
     await session.exec(
         update(WatchItem).where(col(WatchItem.id) == records.c.id).values(dict(records.c.items()))
     )
-    await _propagate_item_changes(session, user, current_time)
+    await _propagate_item_changes(session, user, set(edit.item_ids), current_time)
 
 
 def _is_target_changed(item: WatchItem, changes: Mapping[str, Any]) -> bool:
@@ -105,8 +105,8 @@ async def _validate_pin(session: AsyncSession, item: WatchItem, current_time: da
 
 
 async def _propagate_item_changes(
-    session: AsyncSession, user: User, current_time: datetime
+    session: AsyncSession, user: User, item_ids: Set[UUID], current_time: datetime
 ) -> None:
-    await reschedule_alerts(session, user, current_time)
+    await reschedule_alerts(session, user, current_time, changed_item_ids=item_ids)
     await update_target_alerts(session, user, current_time)
     await mark_watchlist_changed(session, user)

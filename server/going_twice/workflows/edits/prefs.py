@@ -14,6 +14,8 @@ from going_twice.errors import FieldValidationError
 from going_twice.workflows.edits.last_write_wins import resolve_edit
 from going_twice.workflows.edits.schemas import AlertPrefsUpdateRequest
 
+NON_SCHEDULING_FIELD_NAMES = {"max_live_activities", "new_item_alerts_enabled"}
+
 
 async def edit_prefs(
     session: AsyncSession, user: User, edit: AlertPrefsUpdateRequest, current_time: datetime
@@ -26,8 +28,9 @@ async def edit_prefs(
     _validate_quiet_hours(prefs)
     session.add(prefs)
 
-    await reschedule_alerts(session, user, current_time)
-    await update_target_alerts(session, user, current_time)
+    if changes.keys() - NON_SCHEDULING_FIELD_NAMES:
+        await reschedule_alerts(session, user, current_time)
+        await update_target_alerts(session, user, current_time)
     await publish_update(session, user.id, UpdateTopic.PREFS)
     return prefs
 
