@@ -7,6 +7,7 @@ from pydantic_core import to_json
 from sqlalchemy import ColumnElement, TableValuedAlias, any_, column, func, literal
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import class_mapper
+from sqlalchemy.types import NullType
 from sqlmodel import SQLModel
 
 from going_twice.columns import UUID_ARRAY
@@ -28,4 +29,5 @@ def match_any_id(ids: Iterable[UUID]) -> ColumnElement[bool]:
     """Return the operand of `column == …`. Unlike IN, it has no limit on the number of `ids`."""
     # psycopg's own conversion of a list takes several times as long.
     array_text = "{" + ",".join(row_id.hex for row_id in ids) + "}"
-    return any_(literal(array_text).cast(UUID_ARRAY))
+    # Untyped, because PostgreSQL would repeat a cast from text for every row that it filters.
+    return any_(literal(array_text, NullType()).cast(UUID_ARRAY))

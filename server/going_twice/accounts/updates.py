@@ -5,7 +5,8 @@ from enum import StrEnum
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import ARRAY, Text, func, literal
+from pydantic_core import to_json
+from sqlalchemy import JSON, func, literal
 from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -30,9 +31,8 @@ async def publish_updates(
     session: AsyncSession, user_ids: Iterable[UUID], *topics: UpdateTopic
 ) -> None:
     """Publish `topics` to each of `user_ids` when the transaction of `session` commits."""
-    payloads = [Update(user_id=user_id, topics=topics).model_dump_json() for user_id in user_ids]
-    if payloads:
-        payload = func.unnest(literal(payloads, ARRAY(Text)))
+    if updates := [Update(user_id=user_id, topics=topics) for user_id in user_ids]:
+        payload = func.json_array_elements_text(literal(to_json(updates).decode()).cast(JSON))
         await session.exec(select(func.pg_notify(UPDATE_CHANNEL, payload)))
 
 

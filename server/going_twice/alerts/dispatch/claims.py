@@ -8,7 +8,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Text
 from sqlalchemy.orm import aliased
-from sqlmodel import cast, col, exists, func, or_, select, update
+from sqlmodel import and_, cast, col, func, or_, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import Select
 
@@ -87,13 +87,18 @@ async def _find_obsolete_ids(
 
 def _is_superseded(current_time: datetime) -> ColumnElement[bool]:
     later_alert = aliased(ScheduledAlert)
-    return exists().where(
-        col(later_alert.watch_item_id) == ScheduledAlert.watch_item_id,
+    is_superseding = and_(
         col(later_alert.kind) == ScheduledAlert.kind,
         col(later_alert.status).in_(DELIVERABLE_STATUSES),
         col(later_alert.nominal_fire_at) > ScheduledAlert.nominal_fire_at,
         col(later_alert.fire_at) <= current_time,
         func.coalesce(later_alert.sent_at, current_time) >= ScheduledAlert.fire_at,
+    )
+    # With EXISTS, the planner can choose the index on `fire_at`, which is quadratic in a burst.
+    return (
+        select(func.bool_or(is_superseding))
+        .where(col(later_alert.watch_item_id) == ScheduledAlert.watch_item_id)
+        .scalar_subquery()
     )
 
 
