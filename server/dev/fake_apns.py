@@ -45,6 +45,7 @@ class AcceptedPush:
     device_token: str
     headers: Mapping[str, str]
     payload: Any
+    accepted_at: datetime
 
 
 class FakeApns:
@@ -93,7 +94,9 @@ class FakeApns:
             return JSONResponse({"reason": "Unregistered", "timestamp": milliseconds}, 410)
         environment = request.path_params["environment"]
         self.accepted_pushes.append(
-            AcceptedPush(environment, device_token, headers, json.loads(body))
+            AcceptedPush(
+                environment, device_token, headers, json.loads(body), self._clock.get_current_time()
+            )
         )
         return Response()
 

@@ -12,9 +12,16 @@ SessionFactory = async_sessionmaker[AsyncSession]
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
 
+SESSION_SETTINGS = {
+    "timezone": "UTC",
+    # Releases the row locks of a frozen or unreachable process. Dispatch skips locked alerts.
+    "idle_in_transaction_session_timeout": "15s",
+    # On large tables, compiling a poll's query takes far longer than running it.
+    "jit": "off",
+}
 # The keepalive parameters turn a connection that was cut silently into an error within 25 s.
 CONNECTION_PARAMETERS = {
-    "options": "-c timezone=UTC",
+    "options": " ".join(f"-c {name}={value}" for name, value in SESSION_SETTINGS.items()),
     "connect_timeout": "5",
     "keepalives_idle": "10",
     "keepalives_interval": "5",

@@ -2,16 +2,17 @@ import httpx
 import pytest
 
 from dev.databases import create_temporary_database
-from tests.support.database import refuse_connections
-from tests.support.processes import (
+from dev.processes import (
+    API_COMMAND,
+    API_READY_PATTERN,
     CONSOLE_SCRIPT,
+    WORKER_COMMAND,
+    WORKER_READY_PATTERN,
     convert_to_environment,
     start_process,
     wait_for_output,
 )
-
-API_COMMAND = [CONSOLE_SCRIPT, "api", "--port", "0"]
-API_READY_PATTERN = r"running on (http://\S+)"
+from tests.support.database import refuse_connections
 
 
 @pytest.fixture
@@ -43,7 +44,7 @@ async def test_migrate_names_unreachable_database(database_url):
 
 @pytest.mark.parametrize(
     ("command", "ready_pattern"),
-    [(API_COMMAND, API_READY_PATTERN), ([CONSOLE_SCRIPT, "worker"], "Worker started")],
+    [(API_COMMAND, API_READY_PATTERN), (WORKER_COMMAND, WORKER_READY_PATTERN)],
     ids=["api", "worker"],
 )
 async def test_process_exits_cleanly_on_sigterm(environment, command, ready_pattern):

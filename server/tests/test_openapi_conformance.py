@@ -7,10 +7,10 @@ import schemathesis
 from hypothesis import HealthCheck, given, seed, settings
 from schemathesis import GenerationMode
 
+from dev.live_server import serve_on_loopback
 from going_twice.main import define_api
 from tests.support.clock import START_TIME
 from tests.support.ebay import link_account
-from tests.support.live_server import serve_on_loopback
 from tests.support.users import create_bearer_headers
 from tests.support.watchlist import create_item
 

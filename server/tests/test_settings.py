@@ -1,8 +1,8 @@
 import pytest
 
+from dev.processes import convert_to_environment
 from going_twice.cli import load_settings
 from going_twice.settings import Settings
-from tests.support.processes import convert_to_environment
 
 
 @pytest.fixture

@@ -2,6 +2,7 @@
 
 import secrets
 from collections import Counter
+from collections.abc import Awaitable, Callable
 from datetime import timedelta
 from decimal import Decimal
 from itertools import count
@@ -37,6 +38,8 @@ class FakeEbay:
         self.latencies = FaultTable[float]()
         self.errors = FaultTable[ErrorKind]()
         self.call_counts = Counter[str]()
+        # Awaited before each watchlist response, which already holds its data.
+        self.delay_reply: Callable[[], Awaitable[object]] | None = None
         # The accounts whose refresh token the application has revoked, in order.
         self.revoked_usernames: list[str] = []
         self._listing_ids = count(FIRST_LISTING_ID)

@@ -53,6 +53,8 @@ async def get_buying_lists(
     # Rendering precedes the latency, so that a slow response holds old data as a real one does.
     response_xml = _render_outcome(lists_xml, fake_ebay.errors.get_fault(call))
     await simulate_transport(fake_ebay, call)
+    if fake_ebay.delay_reply is not None:
+        await fake_ebay.delay_reply()
     return Response(response_xml, media_type="text/xml")
 
 

@@ -17,7 +17,8 @@ from going_twice.settings import Settings
 
 logger = logging.getLogger(__name__)
 
-RETRY_DELAY_STEP = timedelta(minutes=2)
+LEASE_DURATION = timedelta(minutes=2)
+FIRST_RETRY_DELAY = timedelta(seconds=5)
 MAX_RETRY_DELAY = timedelta(hours=1)
 
 
@@ -39,8 +40,7 @@ async def claim_due_feedback(
             return None
         feedback, author_email = row
         feedback.mail_attempt_count += 1
-        retry_delay = min(RETRY_DELAY_STEP * feedback.mail_attempt_count, MAX_RETRY_DELAY)
-        feedback.next_mail_attempt_at = current_time + retry_delay
+        feedback.next_mail_attempt_at = current_time + LEASE_DURATION
         return feedback, author_email
 
 
@@ -80,14 +80,16 @@ async def mail_due_feedback(
     while claim := await claim_due_feedback(session_factory, clock.get_current_time()):
         feedback, author_email = claim
         message = await create_feedback_message(feedback, author_email, settings.upload_directory)
+        next_attempt_at = None
         try:
             await mail_sender.send_message(settings.support_email, message)
         except MailDeliveryError as error:
             logger.warning("Mailing feedback %s failed and will be retried: %s", feedback.id, error)
-            continue
+            retry_delay = min(FIRST_RETRY_DELAY * feedback.mail_attempt_count**2, MAX_RETRY_DELAY)
+            next_attempt_at = clock.get_current_time() + retry_delay
         async with session_factory.begin() as session:
             await session.exec(
                 update(Feedback)
                 .where(col(Feedback.id) == feedback.id)
-                .values(next_mail_attempt_at=None)
+                .values(next_mail_attempt_at=next_attempt_at)
             )

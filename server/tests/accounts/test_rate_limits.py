@@ -4,8 +4,8 @@ from datetime import timedelta
 import httpx
 import pytest
 
+from dev.live_server import serve_on_loopback
 from going_twice.accounts.rate_limits import RateLimit, RateLimitedError, enforce_rate_limit
-from tests.support.live_server import serve_on_loopback
 
 RATE_LIMIT = RateLimit("test", max_requests=2, window=timedelta(minutes=1))
 

@@ -3,8 +3,8 @@ from datetime import timedelta
 import jwt
 import pytest
 
+from dev.statements import record_statements
 from going_twice.accounts.sessions import verify_session
-from tests.support.database import record_statements
 from tests.support.users import get_account, post_sign_in
 
 

@@ -7,10 +7,11 @@ import pytest
 from websockets import ConnectionClosed
 from websockets.asyncio.client import connect
 
+from dev.live_server import serve_on_loopback
+from dev.statements import record_statements
 from going_twice.accounts import update_socket
 from going_twice.accounts.updates import UpdateTopic, publish_update, publish_updates
-from tests.support.database import record_statements, refuse_connections, terminate_connections
-from tests.support.live_server import serve_on_loopback
+from tests.support.database import refuse_connections, terminate_connections
 from tests.support.users import post_sign_in
 
 ALL_TOPICS = ["account", "watchlist", "prefs", "alerts"]

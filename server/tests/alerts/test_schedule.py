@@ -4,10 +4,10 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
+from dev.statements import record_statements
 from going_twice.alerts.schedule import reschedule_alerts
 from going_twice.watchlist.models import ItemState
 from tests.support.clock import START_TIME
-from tests.support.database import record_statements
 from tests.support.watchlist import create_item
 
 

@@ -6,7 +6,7 @@ import httpx
 import pytest
 
 from dev.databases import create_temporary_database
-from tests.support.processes import start_process, wait_for_output
+from dev.processes import start_process, wait_for_output
 from tests.support.users import create_bearer_headers, post_sign_in
 
 DEV_COMMAND = [sys.executable, "-m", "dev"]

@@ -78,8 +78,8 @@ async def test_two_workers_mail_each_feedback_once(user, run_mail_job, mail_sink
     assert len(mail_sink.messages) == 5
 
 
-@pytest.mark.parametrize(("delay_seconds", "expected_message_count"), [(119, 0), (120, 1)])
-async def test_smtp_failure_is_retried_after_two_minutes(
+@pytest.mark.parametrize(("delay_seconds", "expected_message_count"), [(4, 0), (5, 1)])
+async def test_smtp_failure_is_retried_after_five_seconds(
     user, clock, run_mail_job, mail_sink, delay_seconds, expected_message_count
 ):
     await post_feedback(user.client)
@@ -91,3 +91,16 @@ async def test_smtp_failure_is_retried_after_two_minutes(
     await run_mail_job()
 
     assert len(mail_sink.messages) == expected_message_count
+
+
+async def test_retry_delay_grows_with_each_failure(user, clock, run_mail_job, mail_sink):
+    await post_feedback(user.client)
+    mail_sink.is_available = False
+    for _ in range(2):
+        await run_mail_job()
+        clock.advance_time(timedelta(seconds=5))
+    mail_sink.is_available = True
+
+    await run_mail_job()
+
+    assert mail_sink.messages == []

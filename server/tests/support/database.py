@@ -1,7 +1,7 @@
 from contextlib import contextmanager
 
 from psycopg import sql
-from sqlalchemy import event, func
+from sqlalchemy import func
 from sqlmodel import select
 
 from dev.databases import connect_to_server, get_database_name
@@ -20,22 +20,6 @@ async def count_rows_by_table(session_factory, tables):
             for table in tables
         }
     return {name: row_count for name, row_count in row_counts.items() if row_count}
-
-
-@contextmanager
-def record_statements(session_factory):
-    """Yield a list that collects the SQL text of each statement."""
-    engine = session_factory.kw["bind"].sync_engine
-    statements = []
-
-    def record_statement(statement, **_):
-        statements.append(statement)
-
-    event.listen(engine, "before_cursor_execute", record_statement, named=True)
-    try:
-        yield statements
-    finally:
-        event.remove(engine, "before_cursor_execute", record_statement)
 
 
 def terminate_connections(database_url):

@@ -16,7 +16,7 @@ from going_twice.alerts.dispatch.recording import record_outcomes
 from going_twice.alerts.models import AlertKind
 from going_twice.alerts.text import AlertText, render_alert_text
 from going_twice.clock import Clock
-from going_twice.database import SessionFactory
+from going_twice.database import TRANSIENT_DATABASE_ERRORS, SessionFactory
 from going_twice.devices.delivery import AlertPush
 from going_twice.devices.pushing import PushResult, PushSender
 
@@ -37,6 +37,7 @@ class AlertDispatcher:
         self._clock = clock
         self._claim_lock = asyncio.Lock()
         self._deliveries: set[asyncio.Task[Outcome]] = set()
+        self._unrecorded_batches: list[list[Outcome]] = []
 
     async def dispatch_due_alerts(self) -> None:
         """Send every due alert. Calls can overlap, so a slow push delays no later alert."""
@@ -53,6 +54,10 @@ class AlertDispatcher:
     async def _claim_batch(self) -> list[ClaimedAlert]:
         while len(self._deliveries) + BATCH_SIZE > MAX_DELIVERIES_IN_PROGRESS:
             await asyncio.wait(self._deliveries, timeout=PROGRESS_INTERVAL_SECONDS)
+        # Before the claim, which would repeat these alerts once their leases have expired.
+        while self._unrecorded_batches:
+            await record_outcomes(self._session_factory, self._unrecorded_batches[0])
+            self._unrecorded_batches.pop(0)
         async with self._session_factory.begin() as session:
             return await claim_due_alerts(session, BATCH_SIZE, self._clock.get_current_time())
 
@@ -68,8 +73,12 @@ class AlertDispatcher:
         while unfinished:
             finished, unfinished = await asyncio.wait(unfinished, timeout=PROGRESS_INTERVAL_SECONDS)
             outcomes = [delivery.result() for delivery in finished if not delivery.exception()]
-            if outcomes:
+            if not outcomes:
+                continue
+            try:
                 await record_outcomes(self._session_factory, outcomes)
+            except TRANSIENT_DATABASE_ERRORS:
+                self._unrecorded_batches.append(outcomes)
         # Raised last, so that one defective alert does not make the others repeat.
         for delivery in deliveries:
             delivery.result()

@@ -4,8 +4,9 @@ from datetime import timedelta
 
 import pytest
 
+from dev.statements import record_statements
 from going_twice.watchlist.models import WatchItem
-from tests.support.database import load_rows, record_statements
+from tests.support.database import load_rows
 from tests.support.ebay import (
     USERNAME,
     edit_first_item,
