@@ -68,7 +68,7 @@ export function AlertsScreen({ navigation }: TabScreenProps<'Alerts'>) {
       <OfflineBanner {...connection} />
       {permissions && (
         <AlertStatusBanner
-          notificationPermission={permissions.notifications}
+          permissions={permissions}
           areAlertsEnabled={prefs.enabled}
           nextAlertTime={nextAlertTime}
           isSendingTest={isSending}

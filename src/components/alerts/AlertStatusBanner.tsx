@@ -6,7 +6,7 @@ import type { AlertPermissions } from '../../services';
 import { Banner } from '../common';
 
 interface AlertStatusBannerProps {
-  notificationPermission: AlertPermissions['notifications'];
+  permissions: AlertPermissions;
   areAlertsEnabled: boolean;
   /** Null when no alert is scheduled, undefined while that is unknown. */
   nextAlertTime: string | null | undefined;
@@ -18,7 +18,7 @@ interface AlertStatusBannerProps {
 
 /** Says whether alerts will arrive and, if not, what to do about it. */
 export function AlertStatusBanner({
-  notificationPermission,
+  permissions,
   areAlertsEnabled,
   nextAlertTime,
   isSendingTest,
@@ -28,7 +28,7 @@ export function AlertStatusBanner({
 }: AlertStatusBannerProps) {
   const { formatTimeInSentence } = useDateFormats();
 
-  if (notificationPermission === 'denied') {
+  if (permissions.notifications === 'denied') {
     return (
       <Banner
         tone="danger"
@@ -40,7 +40,7 @@ export function AlertStatusBanner({
       />
     );
   }
-  if (notificationPermission === 'undetermined') {
+  if (permissions.notifications === 'undetermined') {
     return (
       <Banner
         tone="accent"
@@ -67,9 +67,13 @@ export function AlertStatusBanner({
     : 'None scheduled right now';
   return (
     <Banner
-      tone="success"
+      tone={permissions.canScheduleExactAlarms ? 'success' : 'accent'}
       icon={CircleCheck}
-      title="Alerts are ready"
+      title={
+        permissions.canScheduleExactAlarms
+          ? 'Alerts are ready'
+          : 'Alerts are on'
+      }
       message={nextAlertTime === undefined ? undefined : schedule}
       action={{
         label: 'Send a test',

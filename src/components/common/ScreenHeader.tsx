@@ -5,6 +5,9 @@ import { sizes, spacing } from '../../config';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+// Beside two actions on a narrow phone, a larger title would break inside a word.
+const MAX_TITLE_FONT_SCALE = 1.35;
+
 interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
@@ -26,7 +29,11 @@ export function ScreenHeader({
       )}
       <View style={styles.titles}>
         {title !== undefined && (
-          <AppText role="heading" variant={onBack ? 'heading' : 'screenTitle'}>
+          <AppText
+            role="heading"
+            variant={onBack ? 'heading' : 'screenTitle'}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {title}
           </AppText>
         )}

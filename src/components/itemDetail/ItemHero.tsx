@@ -24,7 +24,7 @@ export function ItemHero({ item, height }: ItemHeroProps) {
   return (
     <View>
       <ListingImage
-        url={item.largeImageUrl ?? item.imageUrl}
+        urls={[item.largeImageUrl, item.imageUrl]}
         variant="hero"
         style={imageStyle}
       />

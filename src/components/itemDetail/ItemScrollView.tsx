@@ -59,6 +59,7 @@ export function ItemScrollView({
         </Animated.View>
       </View>
       <Animated.ScrollView
+        tabIndex={0}
         indicatorStyle="white"
         keyboardShouldPersistTaps="handled"
         onScroll={handleScroll}

@@ -30,7 +30,7 @@ export function ListingCard({
   return (
     <Card style={[styles.card, isSelected && styles.selected]}>
       <ListingImage
-        url={item.imageUrl}
+        urls={[item.imageUrl]}
         variant="thumbnail"
         style={[styles.image, isCompact && styles.compactImage]}
       />

@@ -13,18 +13,29 @@ const BACKDROP_BLUR_RADII = { thumbnail: 16, hero: 60 };
 const FALLBACK_ICON_SIZES = { thumbnail: 28, hero: 64 };
 
 interface ListingImageProps {
-  url: string | null;
+  /** The first one that loads is shown. */
+  urls: (string | null)[];
   variant: 'thumbnail' | 'hero';
   /** The size of the frame. Its padding insets the picture, but not the backdrop. */
   style: StyleProp<ViewStyle>;
 }
 
 /** The whole picture over a blurred, dimmed copy of itself. */
-export function ListingImage({ url, variant, style }: ListingImageProps) {
-  // Holds the URL and not a flag, because a recycled row receives another item's URL.
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+export function ListingImage({ urls, variant, style }: ListingImageProps) {
+  // Holds URLs and not a flag, because a recycled row receives another item's.
+  const [failedUrls, setFailedUrls] = useState<string[]>([]);
+  const url = urls.find(
+    candidate => candidate && !failedUrls.includes(candidate),
+  );
 
-  if (url === null || url === failedUrl) {
+  function handleError(failedUrl: string) {
+    setFailedUrls([
+      ...failedUrls.filter(previousUrl => urls.includes(previousUrl)),
+      failedUrl,
+    ]);
+  }
+
+  if (!url) {
     return (
       <View aria-hidden style={[styles.fallback, style]}>
         <ImageIcon
@@ -49,7 +60,7 @@ export function ListingImage({ url, variant, style }: ListingImageProps) {
         source={{ uri: url }}
         resizeMode="contain"
         accessibilityIgnoresInvertColors
-        onError={() => setFailedUrl(url)}
+        onError={() => handleError(url)}
         style={styles.picture}
       />
     </View>

@@ -44,6 +44,12 @@ describe('the alert status', () => {
     },
   );
 
+  it('does not claim readiness while exact alarms are denied', async () => {
+    await renderAlertsTab({}, createPermissionOptions('granted', false));
+
+    expect(screen.getByText(/^Alerts are/)).toHaveTextContent('Alerts are on');
+  });
+
   it('sends a test alert', async () => {
     const { adapters } = await renderAlertsTab();
 

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   createAccount,
@@ -21,6 +21,13 @@ async function openItemLink({ adapters }: RenderedApp, itemId: string) {
     adapters.linkHandler.openDeepLink(`goingtwice://item/${itemId}`),
   );
   await advanceTime();
+}
+
+/** The first image is the row's, on the covered watchlist. */
+function getHeroImage() {
+  return screen.getAllByTestId('listing-image', {
+    includeHiddenElements: true,
+  })[1];
 }
 
 describe('the item detail', () => {
@@ -60,6 +67,19 @@ describe('the item detail', () => {
     await renderItemDetail(item);
 
     expect(screen.getByText(text)).toBeOnTheScreen();
+  });
+
+  it('shows the thumbnail when the large image fails to load', async () => {
+    await renderItemDetail({
+      imageUrl: 'https://images.example/small.png',
+      largeImageUrl: 'https://images.example/large.png',
+    });
+
+    fireEvent(getHeroImage(), 'error');
+
+    expect(getHeroImage()).toHaveProp('source', {
+      uri: 'https://images.example/small.png',
+    });
   });
 
   it('has no countdown, reminders or pin for a fixed-price item', async () => {
