@@ -26,7 +26,13 @@ export function Banner({
   const { foreground, background } = tones[tone];
   const button = action && <TextButton {...action} tone={tone} />;
   return (
-    <View style={[styles.banner, { backgroundColor: background }]}>
+    <View
+      style={[
+        styles.banner,
+        actionPosition === 'below' && styles.stackedBanner,
+        { backgroundColor: background },
+      ]}
+    >
       <Icon size={20} color={foreground} />
       <WrappingRow trailing={actionPosition === 'trailing' && button}>
         <AppText variant="rowTitle">{title}</AppText>
@@ -53,6 +59,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     paddingHorizontal: spacing.cardInset,
   },
+  stackedBanner: { paddingTop: spacing.cardInset },
   message: { opacity: 0.8 },
   actionBelow: { alignItems: 'flex-start', marginBottom: -spacing.sm },
 });
