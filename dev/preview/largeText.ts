@@ -9,7 +9,10 @@ function setFontScale(): void {
   Dimensions.get('window').fontScale = FONT_SCALE;
 }
 
-/** Approximates a phone's 200% text size, which react-native-web lacks. Typed text is not scaled. */
+/**
+ * Approximates a phone's 200% text size, which react-native-web lacks. It does not scale typed
+ * text, and ignores a Text's own `maxFontSizeMultiplier` and `adjustsFontSizeToFit`.
+ */
 export function enableLargeText(): void {
   for (const style of Object.values(textStyles)) {
     const scale = Math.min(FONT_SCALE, MAX_FONT_SIZE / style.fontSize);

@@ -93,7 +93,7 @@ export class Phone {
     );
   }
 
-  /** Resolves when the app has fetched the server's state and displayed every alert that is due. */
+  /** Resolves when the app has refreshed its data, displayed each due alert and saved its state. */
   async runBackgroundTask() {
     await this.page.evaluate(() =>
       window.standIns.backgroundScheduler.runTask(),
