@@ -8,6 +8,7 @@ const hasIosFirebaseFile = existsSync(
 const firebaseLinking = hasIosFirebaseFile ? {} : { platforms: { ios: null } };
 
 module.exports = {
+  project: { ios: { automaticPodsInstallation: true } },
   dependencies: {
     '@react-native-firebase/app': firebaseLinking,
     '@react-native-firebase/crashlytics': firebaseLinking,
