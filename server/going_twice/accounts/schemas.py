@@ -33,11 +33,11 @@ def validate_new_password(password: str) -> str:
 
 
 def normalize_reset_code(code: str) -> str:
-    # NFKC converts the full-width digits of East Asian keyboards.
     digits = re.sub(r"[\s-]", "", unicodedata.normalize("NFKC", code))
     if len(digits) != RESET_CODE_LENGTH or not digits.isdecimal():
         raise ValueError(f"Enter the {RESET_CODE_LENGTH}-digit code from the email.")
-    return digits
+    # A phone's number pad can type the digits of the user's own script.
+    return "".join(str(int(digit)) for digit in digits)
 
 
 Email = Annotated[

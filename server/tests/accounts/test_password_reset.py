@@ -166,6 +166,13 @@ async def test_code_is_accepted_with_separators(client, code, template):
     assert response.status_code == 204
 
 
+@pytest.mark.parametrize("zero", ["\N{FULLWIDTH DIGIT ZERO}", "\N{ARABIC-INDIC DIGIT ZERO}"])
+async def test_code_is_accepted_in_digits_of_another_script(client, code, zero):
+    typed_code = "".join(chr(ord(zero) + int(digit)) for digit in code)
+
+    assert (await post_verify(client, typed_code)).status_code == 204
+
+
 @pytest.mark.parametrize("malformed_code", ["", "12345", "1234567", "12345a"])
 async def test_malformed_code_gets_field_error(client, malformed_code):
     response = await post_verify(client, malformed_code)
