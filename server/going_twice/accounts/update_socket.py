@@ -1,13 +1,15 @@
 """WS /updates, which tells an open app what to refetch.
 
-The app sends {"token": "..."} once, then receives {"topics": [...]} messages. The first lists
-every topic, and later ones list those that changed.
+A client authenticates with a bearer token in the Authorization header or, since a browser cannot
+set one, with the message {"token": "..."}. It then receives {"topics": [...]} messages. The first
+lists every topic, and later ones list those that changed.
 """
 
 import asyncio
 from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
+from fastapi.security.utils import get_authorization_scheme_param
 from pydantic import ValidationError
 
 from going_twice.accounts.sessions import verify_session
@@ -28,6 +30,11 @@ router = APIRouter()
 
 class AuthenticationMessage(RequestModel):
     token: str
+
+
+def get_header_token(websocket: WebSocket) -> str | None:
+    scheme, token = get_authorization_scheme_param(websocket.headers.get("Authorization"))
+    return token if scheme.lower() == "bearer" else None
 
 
 async def receive_token(websocket: WebSocket) -> str | None:
@@ -64,7 +71,7 @@ async def raise_on_disconnect(websocket: WebSocket) -> None:
 
 
 async def serve_socket(websocket: WebSocket) -> None:
-    token = await receive_token(websocket)
+    token = get_header_token(websocket) or await receive_token(websocket)
     if token is None:
         await websocket.close(status.WS_1008_POLICY_VIOLATION)
         return

@@ -12,7 +12,7 @@ from dev.statements import record_statements
 from going_twice.accounts import update_socket
 from going_twice.accounts.updates import UpdateTopic, publish_update, publish_updates
 from tests.support.database import refuse_connections, terminate_connections
-from tests.support.users import post_sign_in
+from tests.support.users import create_bearer_headers, post_sign_in
 
 ALL_TOPICS = ["account", "watchlist", "prefs", "alerts"]
 RECEIVE_TIMEOUT_SECONDS = 20
@@ -38,8 +38,8 @@ async def open_socket(app):
             address = await stack.enter_async_context(serve_on_loopback(app))
             await subscription.wait_for_topics()
 
-        async def connect_socket(token=None):
-            connection = connect(f"ws://{address}/updates", proxy=None)
+        async def connect_socket(token=None, headers=None):
+            connection = connect(f"ws://{address}/updates", additional_headers=headers, proxy=None)
             websocket = await stack.enter_async_context(connection)
             if token:
                 await websocket.send(json.dumps({"token": token}))
@@ -66,6 +66,12 @@ def commit_update(session_factory):
 
 async def test_first_message_lists_every_topic(open_socket, user):
     websocket = await open_socket(user.token)
+
+    assert await receive_topics(websocket) == ALL_TOPICS
+
+
+async def test_token_is_accepted_in_authorization_header(open_socket, user):
+    websocket = await open_socket(headers=create_bearer_headers(user.token))
 
     assert await receive_topics(websocket) == ALL_TOPICS
 
