@@ -12,6 +12,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from going_twice.accounts.models import RateLimitCounter
 from going_twice.database import SessionFactory
 from going_twice.errors import ApiError
+from going_twice.plurals import format_count
 
 
 class RateLimitedError(ApiError):
@@ -23,7 +24,7 @@ class RateLimitedError(ApiError):
         minutes = math.ceil(seconds / 60)
         count, unit = (minutes, "minute") if minutes <= 60 else (math.ceil(minutes / 60), "hour")
         super().__init__(
-            f"Too many attempts. Try again in {count} {unit}{'' if count == 1 else 's'}.",
+            f"Too many attempts. Try again in {format_count(count, unit)}.",
             headers={"Retry-After": str(seconds)},
         )
 

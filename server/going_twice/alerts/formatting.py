@@ -1,5 +1,6 @@
 """Formats the values in alert text. Words are English; prices and times follow the locale."""
 
+import re
 from datetime import datetime, timedelta
 from decimal import Decimal
 from functools import lru_cache
@@ -9,15 +10,16 @@ from babel.dates import format_date, format_time
 from babel.numbers import format_currency
 
 from going_twice.accounts.locales import resolve_locale
+from going_twice.plurals import format_count
+
+CURRENCY_CODE_END_PATTERN = re.compile(r"(?<=[A-Z])(?=[0-9])")
 
 
 @lru_cache(maxsize=4096)
 def format_price(amount: Decimal, currency: str, locale: str) -> str:
-    return format_currency(amount, currency, locale=resolve_locale(locale))
-
-
-def format_count(count: int, singular_noun: str) -> str:
-    return f"{count} {singular_noun}" if count == 1 else f"{count} {singular_noun}s"
+    text = format_currency(amount, currency, locale=resolve_locale(locale))
+    # Babel omits the space that the phone's own formatter puts in "USD 412.00".
+    return CURRENCY_CODE_END_PATTERN.sub("\N{NO-BREAK SPACE}", text)
 
 
 def format_duration(duration: timedelta) -> str:

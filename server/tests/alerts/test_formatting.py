@@ -38,6 +38,7 @@ def test_duration_rounds_to_nearest_minute(duration, expected):
         ("JPY", "en-US", "¥1,226"),
         ("CAD", "en-CA", "$1,226.00"),
         ("USD", "en-CA", "US$1,226.00"),
+        ("USD", "en-AU", "USD\N{NO-BREAK SPACE}1,226.00"),
         ("EUR", "de-DE", "1.226,00\N{NO-BREAK SPACE}€"),
     ],
 )

@@ -10,10 +10,11 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from going_twice.accounts.models import User
 from going_twice.alerts.conditions import ARE_ALERTS_ENABLED
-from going_twice.alerts.formatting import format_count, format_price
+from going_twice.alerts.formatting import format_price
 from going_twice.alerts.models import DEFAULT_MAX_LIVE_ACTIVITIES, AlertPrefs
 from going_twice.alerts.schemas import LiveActivityResponse
 from going_twice.alerts.text import format_item_name
+from going_twice.plurals import format_count
 from going_twice.record_sets import match_any_id
 from going_twice.watchlist.models import ItemState, WatchItem
 
