@@ -43,12 +43,14 @@ async def link_marketplace(
             link.page_count = previous_link.page_count
             # Another site id could change the currency of the items, and so disable their targets.
             link.site_id = previous_link.site_id
+            # Its token is not revoked, because eBay could revoke the account's new token with it.
             await session.delete(previous_link)
         else:
             await unlink_marketplace(session, user, current_time)
         await session.flush()
         # The new row has no lease, so a running sync of the previous link discards its result.
         session.add(link)
+        # A sent notice is deleted too, because a phone without push could still display it.
         await session.exec(
             delete(ScheduledAlert).filter_by(user_id=user_id, kind=AlertKind.RECONNECT)
         )
