@@ -3,12 +3,14 @@
 import asyncio
 import os
 import re
+import signal
 import sys
 from asyncio.subprocess import Process
 from collections.abc import AsyncIterator, Mapping, Sequence
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 from pathlib import Path
 
+import psutil
 from pydantic import SecretStr
 
 from going_twice.settings import Settings
@@ -46,8 +48,19 @@ async def start_process(
         yield process
     finally:
         if process.returncode is None:
-            process.kill()
+            signal_process_tree(process, signal.SIGKILL)
         await process.communicate()
+
+
+def signal_process_tree(process: Process, signal_number: signal.Signals) -> None:
+    """Signal `process` and its children, as the failure of their host would affect them."""
+    members = []
+    with suppress(psutil.NoSuchProcess):
+        parent = psutil.Process(process.pid)
+        members = [parent, *parent.children()]
+    for member in members:
+        with suppress(psutil.NoSuchProcess):
+            member.send_signal(signal_number)
 
 
 async def wait_for_output(process: Process, pattern: str) -> re.Match[str]:

@@ -1,7 +1,6 @@
 """The `going-twice` command."""
 
 import argparse
-import gc
 import sys
 from typing import TypeVar
 
@@ -10,14 +9,14 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
 from going_twice.clock import SystemClock
+from going_twice.garbage_collection import configure_garbage_collection
 from going_twice.http_server import create_server_config, serve_until_stopped
 from going_twice.logs import configure_logging
 from going_twice.main import create_app
 from going_twice.migrations.runner import upgrade_database
 from going_twice.service_factory import open_services
 from going_twice.settings import DatabaseSettings, Settings
-from going_twice.shutdown import capture_stop_signals
-from going_twice.worker import create_scheduler, run_scheduler
+from going_twice.worker_processes import run_worker
 
 SettingsType = TypeVar("SettingsType", bound=DatabaseSettings)
 
@@ -64,24 +63,14 @@ async def run_api(settings: Settings, host: str, port: int) -> None:
         await serve_until_stopped(create_server_config(create_app(services), host, port))
 
 
-async def run_worker(settings: Settings) -> None:
-    stop_event = capture_stop_signals()
-    async with (
-        open_services(settings, SystemClock()) as services,
-        run_scheduler(create_scheduler(services)),
-    ):
-        await stop_event.wait()
-
-
 def main() -> None:
     arguments = create_argument_parser().parse_args()
     configure_logging()
-    # Otherwise each full collection during a burst of alerts rescans every imported object.
-    gc.freeze()
+    configure_garbage_collection()
     match arguments.command:
         case "migrate":
             run_migrations(load_settings(DatabaseSettings))
         case "api":
             uvloop.run(run_api(load_settings(Settings), arguments.host, arguments.port))
         case "worker":
-            uvloop.run(run_worker(load_settings(Settings)))
+            run_worker(load_settings(Settings))

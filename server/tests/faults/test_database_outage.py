@@ -1,3 +1,5 @@
+from contextlib import asynccontextmanager
+
 import pytest
 
 from dev.phone import create_linked_phone
@@ -22,8 +24,14 @@ def proxied_url(database_url, proxy):
     return create_proxied_database_url(database_url, proxy)
 
 
-async def wait_for_failed_polls(proxy):
-    await wait_until(lambda: proxy.refused_connection_count >= 10)
+@asynccontextmanager
+async def interrupt_worker_database(proxy):
+    """Cut the connections for the block, and until several of the worker's polls have failed."""
+    proxy.cut_connections()
+    yield
+    refused_connection_count = proxy.refused_connection_count
+    await wait_until(lambda: proxy.refused_connection_count >= refused_connection_count + 10)
+    proxy.restore_connections()
 
 
 async def test_edit_refused_during_outage_succeeds_when_repeated(deployment, proxy, proxied_url):
@@ -43,12 +51,9 @@ async def test_edit_refused_during_outage_succeeds_when_repeated(deployment, pro
 
 
 async def test_alert_due_during_outage_is_delivered_after_it(deployment, phone, proxy, proxied_url):
-    proxy.cut_connections()
-    await deployment.start_worker(database_url=proxied_url)
-    await create_due_alerts(deployment, phone)
-    await wait_for_failed_polls(proxy)
-
-    proxy.restore_connections()
+    async with interrupt_worker_database(proxy):
+        await deployment.start_worker(database_url=proxied_url)
+        await create_due_alerts(deployment, phone)
 
     await wait_for_sent_alerts(phone, 1)
     assert len(deployment.fake_apns.accepted_pushes) == 1
@@ -62,10 +67,8 @@ async def test_push_accepted_during_outage_is_not_repeated(
     await deployment.start_worker(database_url=proxied_url)
     await apns_blocker.wait_for_requests()
 
-    proxy.cut_connections()
-    apns_blocker.release_replies()
-    await wait_for_failed_polls(proxy)
-    proxy.restore_connections()
+    async with interrupt_worker_database(proxy):
+        apns_blocker.release_replies()
 
     await wait_for_sent_alerts(phone, 1)
     assert len(deployment.fake_apns.accepted_pushes) == 1
@@ -78,10 +81,8 @@ async def test_sync_fetched_during_outage_is_repeated_after_it(
     await deployment.start_worker(database_url=proxied_url)
     await ebay_blocker.wait_for_requests()
 
-    proxy.cut_connections()
-    ebay_blocker.release_replies()
-    await wait_for_failed_polls(proxy)
-    proxy.restore_connections()
+    async with interrupt_worker_database(proxy):
+        ebay_blocker.release_replies()
 
     [item] = await wait_for_price(phone, "55.00")
     assert item["id"] == outdated_item["id"]

@@ -2,6 +2,7 @@ import asyncio
 import json
 from dataclasses import replace
 
+from going_twice.alerts.dispatch.dispatcher import MAX_CONCURRENT_CLAIMS
 from going_twice.alerts.models import ScheduledAlert
 from going_twice.marketplace.models import MarketplaceLink
 from tests.support.faults import (
@@ -33,7 +34,9 @@ async def test_two_workers_claiming_at_once_push_each_alert_once(deployment, pho
 
     async with block_writes(deployment, ScheduledAlert):
         await start_two_workers(deployment)
-        await wait_for_blocked_statements(deployment, "%UPDATE scheduled_alerts%", 2)
+        await wait_for_blocked_statements(
+            deployment, "%UPDATE scheduled_alerts%", 2 * MAX_CONCURRENT_CLAIMS
+        )
 
     alerts = await wait_for_sent_alerts(phone, 40)
     assert sorted(list_pushed_alert_ids(deployment)) == sorted(alert["id"] for alert in alerts)

@@ -1,7 +1,15 @@
 import signal
 
+import psutil
 import pytest
 
+from dev.processes import (
+    WORKER_COMMAND,
+    convert_to_environment,
+    signal_process_tree,
+    start_process,
+    wait_for_output,
+)
 from going_twice.alerts.models import ScheduledAlert
 from going_twice.watchlist.models import WatchItem
 from tests.support.faults import (
@@ -11,6 +19,7 @@ from tests.support.faults import (
     wait_for_blocked_statements,
     wait_for_price,
     wait_for_sent_alerts,
+    wait_until,
 )
 
 
@@ -22,10 +31,9 @@ async def test_alerts_of_worker_killed_during_dispatch_are_delivered_with_their_
     worker = await deployment.start_worker()
     await apns_blocker.wait_for_requests(40)
 
-    worker.kill()
+    signal_process_tree(worker, signal.SIGKILL)
     await worker.wait()
-    # The 25 withheld pushes stay unaccepted, as if they had been lost on the network.
-    deployment.fake_apns.delay_reply = None
+    apns_blocker.allow_later_replies()
     await deployment.start_worker()
 
     alerts = await wait_for_sent_alerts(phone, 40)
@@ -43,7 +51,7 @@ async def test_sync_of_worker_killed_during_fetch_is_repeated(
     worker = await deployment.start_worker()
     await ebay_blocker.wait_for_requests()
 
-    worker.kill()
+    signal_process_tree(worker, signal.SIGKILL)
     await worker.wait()
     ebay_blocker.release_replies()
     await deployment.start_worker()
@@ -63,7 +71,7 @@ async def test_worker_lost_in_sync_transaction_causes_one_target_alert(
     async with block_writes(deployment, WatchItem):
         worker = await deployment.start_worker()
         await wait_for_blocked_statements(deployment, "INSERT INTO watch_items%")
-        worker.send_signal(stop_signal)
+        signal_process_tree(worker, stop_signal)
     await deployment.start_worker()
 
     await wait_for_sent_alerts(phone, 1)
@@ -76,8 +84,28 @@ async def test_alert_locked_by_stopped_worker_is_delivered_by_another(deployment
     async with block_writes(deployment, ScheduledAlert):
         worker = await deployment.start_worker()
         await wait_for_blocked_statements(deployment, "%UPDATE scheduled_alerts%")
-        worker.send_signal(signal.SIGSTOP)
+        signal_process_tree(worker, signal.SIGSTOP)
     await deployment.start_worker()
 
     await wait_for_sent_alerts(phone, 1)
     assert len(deployment.fake_apns.accepted_pushes) == 1
+
+
+async def test_worker_exits_with_error_when_its_background_process_is_killed(deployment):
+    worker = await deployment.start_worker()
+    [background_process] = psutil.Process(worker.pid).children()
+
+    background_process.kill()
+
+    await wait_until(lambda: worker.returncode is not None)
+    assert worker.returncode == 1
+
+
+async def test_background_process_stops_when_its_worker_is_killed(deployment):
+    async with start_process(WORKER_COMMAND, convert_to_environment(deployment.settings)) as worker:
+        await wait_for_output(worker, "Worker started: job_group=background")
+
+        worker.kill()
+
+        match = await wait_for_output(worker, r"Worker stopped: job_group=(\w+)")
+    assert match[1] == "background"

@@ -96,6 +96,10 @@ class ReplyBlocker:
     async def wait_for_requests(self, request_count=1):
         await wait_until(lambda: self._request_count >= request_count)
 
+    def allow_later_replies(self):
+        """The withheld requests stay unprocessed, as if the network had lost them."""
+        self._fake_server.delay_reply = None
+
     def release_replies(self):
         self._release_event.set()
 

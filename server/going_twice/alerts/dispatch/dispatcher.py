@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import Sequence
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from going_twice.alerts.details import AlertDetails
 from going_twice.alerts.dispatch.claims import ClaimedAlert, Recipient, claim_due_alerts
@@ -21,7 +22,9 @@ from going_twice.devices.delivery import AlertPush
 from going_twice.devices.pushing import PushResult, PushSender
 
 BATCH_SIZE = 500
-# APNs must be able to take this many pushes within one push timeout.
+# In a burst, one batch is rendered while the database leases the next.
+MAX_CONCURRENT_CLAIMS = 2
+# APNs must be able to take this many pushes, and one more batch, within one push timeout.
 MAX_DELIVERIES_IN_PROGRESS = 1000
 PROGRESS_INTERVAL_SECONDS = 0.25
 # APNs discards an undelivered countdown push after this time, when its text is out of date.
@@ -35,15 +38,15 @@ class AlertDispatcher:
         self._session_factory = session_factory
         self._push_sender = push_sender
         self._clock = clock
-        self._claim_lock = asyncio.Lock()
+        self._claim_slots = asyncio.Semaphore(MAX_CONCURRENT_CLAIMS)
         self._deliveries: set[asyncio.Task[Outcome]] = set()
-        self._unrecorded_batches: list[list[Outcome]] = []
+        self._unrecorded_outcomes: dict[UUID, Outcome] = {}
 
     async def dispatch_due_alerts(self) -> None:
         """Send every due alert. Calls can overlap, so a slow push delays no later alert."""
         recordings = []
         try:
-            async with self._claim_lock:
+            async with self._claim_slots:
                 while claimed_alerts := await self._claim_batch():
                     deliveries = self._start_deliveries(claimed_alerts)
                     recordings.append(asyncio.create_task(self._record_deliveries(deliveries)))
@@ -55,9 +58,10 @@ class AlertDispatcher:
         while len(self._deliveries) + BATCH_SIZE > MAX_DELIVERIES_IN_PROGRESS:
             await asyncio.wait(self._deliveries, timeout=PROGRESS_INTERVAL_SECONDS)
         # Before the claim, which would repeat these alerts once their leases have expired.
-        while self._unrecorded_batches:
-            await record_outcomes(self._session_factory, self._unrecorded_batches[0])
-            self._unrecorded_batches.pop(0)
+        if outcomes := list(self._unrecorded_outcomes.values()):
+            await record_outcomes(self._session_factory, outcomes)
+            for outcome in outcomes:
+                self._unrecorded_outcomes.pop(outcome.id, None)
         async with self._session_factory.begin() as session:
             return await claim_due_alerts(session, BATCH_SIZE, self._clock.get_current_time())
 
@@ -78,7 +82,7 @@ class AlertDispatcher:
             try:
                 await record_outcomes(self._session_factory, outcomes)
             except TRANSIENT_DATABASE_ERRORS:
-                self._unrecorded_batches.append(outcomes)
+                self._unrecorded_outcomes.update({outcome.id: outcome for outcome in outcomes})
         # Raised last, so that one defective alert does not make the others repeat.
         for delivery in deliveries:
             delivery.result()

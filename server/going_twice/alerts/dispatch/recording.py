@@ -14,11 +14,15 @@ from going_twice.record_sets import create_record_set
 
 async def record_outcomes(session_factory: SessionFactory, outcomes: Sequence[Outcome]) -> None:
     # Waiting for one row while holding others could deadlock with a cascading deletion.
-    # So the batch skips locked rows, and each of those then waits in its own transaction.
-    recorded_ids = await _store_outcomes(session_factory, outcomes, skip_locked=True)
-    for outcome in outcomes:
-        if outcome.id not in recorded_ids:
-            await _store_outcomes(session_factory, [outcome], skip_locked=False)
+    # So a batch skips locked rows, and one of those waits alone before the rest is repeated.
+    remaining_outcomes = list(outcomes)
+    while remaining_outcomes:
+        recorded_ids = await _store_outcomes(session_factory, remaining_outcomes, skip_locked=True)
+        remaining_outcomes = [
+            outcome for outcome in remaining_outcomes if outcome.id not in recorded_ids
+        ]
+        if remaining_outcomes:
+            await _store_outcomes(session_factory, [remaining_outcomes.pop()], skip_locked=False)
 
 
 async def _store_outcomes(
