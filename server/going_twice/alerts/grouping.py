@@ -156,6 +156,8 @@ def _merge_delayed_alerts(
     delayed_alerts = [alert for alert in alerts if is_delayed(alert)]
     delayed_alerts.sort(
         key=lambda alert: (
+            # A phone without push shows only countdown alerts on time.
+            alert.kind is not AlertKind.COUNTDOWN,
             end_times.get(alert.watch_item_id, NO_END_TIME),
             alert.is_silent,
             alert.id,

@@ -95,6 +95,15 @@ def _request_countdown_alerts(
 ) -> Iterator[AlertRequest]:
     current_time = planning_input.current_time
     fired_times = {_get_key(alert): alert.nominal_fire_at for alert in planning_input.fired_alerts}
+    last_fired_times = {
+        alert.watch_item_id: alert.nominal_fire_at
+        for alert in planning_input.fired_alerts
+        if alert.kind is AlertKind.COUNTDOWN
+    }
+
+    def is_superseded(request: AlertRequest) -> bool:
+        last_fired_time = last_fired_times.get(request.watch_item_id)
+        return last_fired_time is not None and last_fired_time > request.nominal_fire_at
 
     def is_required(request: AlertRequest) -> bool:
         key = _get_key(request)
@@ -102,7 +111,8 @@ def _request_countdown_alerts(
             return False
         if key in upcoming_alerts:
             # Also after its nominal time: quiet hours delayed it, or the end time moved earlier.
-            return True
+            is_dropped = upcoming_alerts[key].status is AlertStatus.DROPPED
+            return not (is_dropped and is_superseded(request))
         if key in fired_times:
             return request.nominal_fire_at > current_time + MIN_REPEAT_DELAY
         return request.nominal_fire_at >= current_time

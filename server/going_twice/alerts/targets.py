@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, func, or_, select, update
+from sqlmodel import and_, col, func, or_, select, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from going_twice.accounts.models import User
@@ -15,6 +15,10 @@ from going_twice.alerts.schedule import reschedule_alerts
 from going_twice.watchlist.models import WatchItem
 from going_twice.watchlist.version import mark_watchlist_changed
 
+IS_TARGET_EXCEEDED = and_(
+    col(WatchItem.target_currency) == WatchItem.currency,
+    col(WatchItem.target_price) < WatchItem.current_price,
+)
 # For example, alerts were turned off while quiet hours delayed it.
 IS_TARGET_ALERT_CANCELLED = (
     select(func.bool_and(col(ScheduledAlert.status) == AlertStatus.CANCELLED))
@@ -35,7 +39,7 @@ async def update_target_alerts(session: AsyncSession, user: User, current_time: 
     is_notified = col(WatchItem.target_notified_at).is_not(None)
 
     reset_rows = await session.exec(
-        update_items.where(is_notified, or_(~IS_TARGET_MET, IS_TARGET_ALERT_CANCELLED)).values(
+        update_items.where(is_notified, or_(IS_TARGET_EXCEEDED, IS_TARGET_ALERT_CANCELLED)).values(
             target_notified_at=None
         )
     )

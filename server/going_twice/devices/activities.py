@@ -53,6 +53,8 @@ async def record_activity_push(
         case ActivityEvent.END if activity.push_token == token:
             activity.state = ActivityState.INACTIVE
             activity.push_token = None
+            # The item can be selected again, for example once a sooner auction has ended.
+            activity.is_start_pushed = False
     session.add(activity)
 
 

@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, func, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -24,16 +25,18 @@ async def register_device(
 
     tokens = sorted(filter(None, [report.push_token, report.live_activity_start_token]))
     await _delete_previous_registrations(session, user_session.id, tokens)
-    await session.merge(
-        Device(
-            session_id=user_session.id,
-            user_id=user_session.user_id,
-            platform=report.platform,
-            push_token=report.push_token,
-            push_environment=report.push_environment,
-            live_activity_start_token=report.live_activity_start_token,
-            registered_at=current_time,
-        )
+    # `next_activity_check_at` is omitted, because it can hold the lease of a running push.
+    columns = {
+        "platform": report.platform,
+        "push_token": report.push_token,
+        "push_environment": report.push_environment,
+        "live_activity_start_token": report.live_activity_start_token,
+        "registered_at": current_time,
+    }
+    await session.exec(
+        insert(Device)
+        .values(session_id=user_session.id, user_id=user_session.user_id, **columns)
+        .on_conflict_do_update(index_elements=["session_id"], set_=columns)
     )
     await store_reported_activities(session, user_session.id, report, current_time)
 

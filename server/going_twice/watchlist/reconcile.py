@@ -38,6 +38,10 @@ class SyncedItem(NamedTuple):
     deactivated_at: datetime | None
     price_last_seen_at: datetime | None
 
+    @property
+    def has_reached_end_time(self) -> bool:
+        return self.state is ItemState.ENDED and self.deactivated_at == self.end_time
+
 
 class ItemChange(NamedTuple):
     # None for a new item.
@@ -46,12 +50,13 @@ class ItemChange(NamedTuple):
 
     @property
     def affects_alert_schedule(self) -> bool:
-        return (
-            self.before is None
-            or self.before.state != self.after.state
-            or self.before.end_time != self.after.end_time
-            or self.before.bid_status != self.after.bid_status
-        )
+        before, after = self
+        if before is None or before.end_time != after.end_time:
+            return True
+        # An auction that reached its end time has no upcoming alert, and stays in its group.
+        if before.state is ItemState.ACTIVE and after.has_reached_end_time:
+            return False
+        return before.state != after.state or before.bid_status != after.bid_status
 
     @property
     def is_newly_outbid(self) -> bool:
@@ -133,7 +138,7 @@ def _convert_entry(
         currency=entry.price.currency,
         shipping_cost=entry.shipping_cost,
         bid_count=entry.bid_count,
-        bid_status=bid_statuses.get(entry.listing_id),
+        bid_status=bid_statuses.get(entry.listing_id) or _get_previous_bid_status(entry, stored),
         listing_type=entry.listing_type,
         end_time=entry.end_time,
         state=ItemState.ACTIVE,
@@ -143,6 +148,12 @@ def _convert_entry(
     if not entry.has_ended:
         return item
     return None if stored is None else _end_item(item, stored.deactivated_at or current_time)
+
+
+def _get_previous_bid_status(entry: WatchlistEntry, stored: SyncedItem | None) -> BidStatus | None:
+    # One fetch can miss a bid list entry, whose return would repeat the outbid alert.
+    # Only a retraction removes a bid, and it lowers the bid count.
+    return stored.bid_status if stored and entry.bid_count >= stored.bid_count else None
 
 
 def _end_item(item: SyncedItem, noticed_at: datetime) -> SyncedItem:

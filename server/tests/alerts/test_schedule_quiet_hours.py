@@ -91,3 +91,25 @@ async def test_dropped_alert_stays_in_history_after_item_ends(driver, clock):
     await driver.sync_item(item, state=ItemState.ENDED)
 
     assert await driver.list_fire_times("dropped") == [(15, "19:45")]
+
+
+async def test_dropped_alert_does_not_return_after_smaller_offset_was_sent(driver, clock):
+    await driver.add_auction(minutes_left=120)
+    await driver.dispatch_alerts(minutes=118)
+    clock.advance_time(timedelta(seconds=20))
+
+    await driver.edit_prefs(quietStart=None, quietEnd=None)
+    await driver.dispatch_alerts()
+
+    assert [push.title for push in driver.pushes] == ["2 minutes left · $40.00"]
+
+
+async def test_sound_of_released_alerts_is_in_local_schedule(driver, user, clock):
+    sooner_item = await driver.add_auction(minutes_left=200, offsets_minutes=[])
+    await driver.add_auction(minutes_left=240, offsets_minutes=[180])
+    clock.advance_time(timedelta(hours=2))
+
+    await driver.edit_item(sooner_item, targetPrice="50")
+
+    [local_alert] = (await user.client.get("/alerts/local-schedule")).json()["alerts"]
+    assert local_alert["isSilent"] is False

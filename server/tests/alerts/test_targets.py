@@ -61,6 +61,18 @@ async def test_price_is_checked_again_at_sending(driver, item):
     assert [alert["status"] for alert in await driver.list_alerts()] == ["cancelled"]
 
 
+async def test_temporary_change_of_currency_does_not_repeat_alert(driver):
+    item = await driver.add_fixed_price_item()
+    await driver.edit_item(item, targetPrice="50")
+    await driver.dispatch_alerts(seconds=1)
+
+    await driver.sync_item(item, currency="GBP")
+    await driver.sync_item(item, currency="USD")
+    await driver.dispatch_alerts()
+
+    assert len(driver.pushes) == 1
+
+
 async def test_target_in_another_currency_is_not_compared(driver, item):
     await driver.edit_item(item, targetPrice="35")
 

@@ -116,3 +116,27 @@ def test_only_a_stored_item_turns_to_outbid_once(stored, expected_is_newly_outbi
     [change] = reconcile_item(stored, ENTRY, bid_statuses={"1": BidStatus.OUTBID}).changes
 
     assert change.is_newly_outbid is expected_is_newly_outbid
+
+
+@pytest.mark.parametrize(("bid_count", "expected_status"), [(4, "outbid"), (2, None)])
+def test_status_absent_from_bid_list_is_cleared_only_by_a_retraction(bid_count, expected_status):
+    stored = STORED._replace(bid_status=BidStatus.OUTBID, bid_count=3)
+
+    item = get_changed_item(reconcile_item(stored, replace(ENTRY, bid_count=bid_count)))
+
+    assert item.bid_status == expected_status
+
+
+@pytest.mark.parametrize(
+    ("end_time", "expected_result"),
+    [
+        pytest.param(PAST_END_TIME, False, id="at its end time"),
+        pytest.param(STORED.end_time, True, id="early"),
+    ],
+)
+def test_only_an_early_end_affects_the_alert_schedule(end_time, expected_result):
+    stored = STORED._replace(end_time=end_time)
+
+    [change] = reconcile_item(stored, replace(ENTRY, end_time=end_time, has_ended=True)).changes
+
+    assert change.affects_alert_schedule is expected_result

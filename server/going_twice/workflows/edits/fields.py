@@ -12,12 +12,12 @@ MAX_OFFSET_MINUTES = 48 * 60
 MAX_LIVE_ACTIVITY_COUNT = 3
 TARGET_PRICE_LIMIT = 1_000_000
 DECIMAL_PATTERN = re.compile(r"-?[0-9]+(?:\.(?P<fraction>[0-9]+))?")
-TIME_OF_DAY_PATTERN = re.compile(r"^([01][0-9]|2[0-3]):[0-5][0-9]$")
+TIME_OF_DAY_PATTERN = re.compile(r"^([01][0-9]|2[0-3]):[0-5][0-9](:00)?$")
 
 
 def parse_target_price(value: object) -> Decimal:
-    """Parse a canonical decimal string. The app converts the formats of the user's locale."""
-    match = DECIMAL_PATTERN.fullmatch(value.strip()) if isinstance(value, str) else None
+    """Parse a decimal string or a number. The app converts the formats of the user's locale."""
+    match = DECIMAL_PATTERN.fullmatch(str(value).strip())
     if match is None:
         raise ValueError("Enter the target as a number, such as 12.50.")
     amount = Decimal(match[0])

@@ -51,7 +51,7 @@ async def edit_item(
                 {"alerts_enabled": True, **changes}, edited_at, edit_times
             )
 
-    item.sqlmodel_update({**changes, "field_edit_times": edit_times})
+    item.sqlmodel_update({**changes, "field_edit_times": edit_times, "updated_at": current_time})
     await _propagate_item_changes(session, user, {item.id}, current_time)
     await session.refresh(item)
     return item
@@ -77,7 +77,9 @@ async def edit_items(
 
     records = create_record_set(WatchItem, edited_rows)
     await session.exec(
-        update(WatchItem).where(col(WatchItem.id) == records.c.id).values(dict(records.c.items()))
+        update(WatchItem)
+        .where(col(WatchItem.id) == records.c.id)
+        .values({**dict(records.c.items()), "updated_at": current_time})
     )
     await _propagate_item_changes(session, user, set(edit.item_ids), current_time)
 

@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 from decimal import Decimal
 from uuid import uuid4
@@ -6,6 +7,7 @@ import pytest
 
 from going_twice.alerts.live_activities.updater import ActivityUpdater
 from going_twice.devices.pushing import PushSender
+from tests.support.push import BlockingPushDelivery
 
 START_TOKEN = "5555"
 UPDATE_TOKEN = "7777"
@@ -151,3 +153,30 @@ async def test_activity_of_deleted_item_is_ended(driver, push_activities):
     await report_activities(driver, running_id=uuid4())
 
     assert await push_activities() == [(UPDATE_TOKEN, "end")]
+
+
+async def test_activity_that_a_sooner_auction_replaced_is_started_again(driver, push_activities):
+    item = await driver.add_auction(minutes_left=50)
+    await push_activities()
+    await report_activities(driver, running_id=item.id)
+    await driver.add_auction(minutes_left=10)
+    await push_activities()
+
+    assert await push_activities(elapsed_seconds=10 * 60) == [(START_TOKEN, "start")]
+
+
+async def test_report_during_start_push_does_not_repeat_it(
+    driver, push_activities, session_factory, clock
+):
+    await driver.add_auction()
+    slow_delivery = BlockingPushDelivery()
+    updater = ActivityUpdater(session_factory, PushSender(slow_delivery, session_factory), clock)
+    update_task = asyncio.create_task(updater.update_live_activities())
+    await slow_delivery.wait_for_push()
+
+    await report_activities(driver)
+    concurrent_pushes = await push_activities(elapsed_seconds=2)
+    slow_delivery.release_pushes()
+    await update_task
+
+    assert concurrent_pushes == []

@@ -33,3 +33,8 @@ def test_any_text_is_rejected_or_parsed_to_its_own_valid_amount(text):
 
     assert amount == Decimal(text)
     assert Decimal("0.01") <= amount <= Decimal("999999.99")
+
+
+@pytest.mark.parametrize(("number", "expected"), [(50, "50.00"), (19.99, "19.99")])
+def test_target_price_can_be_a_json_number(number, expected):
+    assert str(parse_target_price(number)) == expected

@@ -44,6 +44,8 @@ async def test_unknown_item_is_not_found(user):
         ("targetPrice", "1e3", FORMAT_MESSAGE),
         ("targetPrice", "abc", FORMAT_MESSAGE),
         ("targetPrice", "NaN", FORMAT_MESSAGE),
+        ("targetPrice", True, FORMAT_MESSAGE),
+        ("targetPrice", -5, "The target must be greater than 0."),
         ("offsetsMinutes", [0], OFFSET_RANGE_MESSAGE),
         ("offsetsMinutes", [2881], OFFSET_RANGE_MESSAGE),
         ("offsetsMinutes", [1, 2, 3, 4, 5, 6], "Choose at most 5 reminders."),
@@ -92,6 +94,12 @@ async def test_target_is_stored_with_items_currency(driver):
     edited_item = await driver.edit_item(item, targetPrice="12.5")
 
     assert (edited_item["targetPrice"], edited_item["targetCurrency"]) == ("12.50", "GBP")
+
+
+async def test_edit_sets_update_time(driver, item, clock):
+    clock.advance_time(timedelta(minutes=1))
+
+    assert (await driver.edit_item(item, pinned=True))["updatedAt"] == "2027-01-10T18:01:00Z"
 
 
 async def test_null_clears_target(driver, item):

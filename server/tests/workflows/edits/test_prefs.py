@@ -53,6 +53,12 @@ async def test_omitted_fields_keep_their_values(user):
     assert response.json() == CUSTOM_PREFS | {"quietEnd": "07:00"}
 
 
+async def test_time_of_day_can_include_zero_seconds(driver):
+    prefs = await driver.edit_prefs(quietStart="22:30:00", quietEnd="07:00:00")
+
+    assert (prefs["quietStart"], prefs["quietEnd"]) == ("22:30", "07:00")
+
+
 async def test_edit_does_not_affect_another_user(user, other_user):
     await user.client.put("/prefs", json=CUSTOM_PREFS)
 
