@@ -48,6 +48,8 @@ ROUTERS = (
 
 # The largest JSON body is a bulk edit, which takes 39 bytes per item.
 MAX_BODY_BYTES = 1024 * 1024
+# A smaller response compresses in less time than its transfer to a thread takes.
+MAX_INLINE_GZIP_BYTES = 512 * 1024
 
 
 @asynccontextmanager
@@ -87,6 +89,6 @@ def create_app(services: Services) -> FastAPI:
         default_max_bytes=MAX_BODY_BYTES,
         max_bytes_by_path={"/feedback": MAX_BODY_BYTES + MAX_SCREENSHOT_BYTES},
     )
-    app.add_middleware(GZipMiddleware, compresslevel=1)
+    app.add_middleware(GZipMiddleware, compresslevel=1, thread_minimum_size=MAX_INLINE_GZIP_BYTES)
     app.add_middleware(CommonHeadersMiddleware, clock=services.clock)
     return app

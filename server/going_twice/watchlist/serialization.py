@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, DateTime, Numeric, Text, func, select
+from sqlalchemy import ColumnElement, DateTime, Numeric, Text, bindparam, func, select
 from sqlalchemy.orm import class_mapper
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -34,14 +34,16 @@ ORDER_BY_STATE = {
     ItemState.ACTIVE: col(WatchItem.end_time).asc().nulls_last(),
     ItemState.ENDED: col(WatchItem.deactivated_at).desc(),
 }
+QUERY_BY_STATE = {
+    state: select(ITEM_JSON)
+    .where(col(WatchItem.user_id) == bindparam("user_id"), col(WatchItem.state) == state)
+    .order_by(order, col(WatchItem.id))
+    for state, order in ORDER_BY_STATE.items()
+}
 
 
 async def load_watchlist_json(session: AsyncSession, user_id: UUID, state: ItemState) -> str:
     """Return the JSON of a `WatchlistResponse`."""
     connection = await session.connection()
-    items_json = await connection.scalars(
-        select(ITEM_JSON)
-        .where(col(WatchItem.user_id) == user_id, col(WatchItem.state) == state)
-        .order_by(ORDER_BY_STATE[state], col(WatchItem.id))
-    )
+    items_json = await connection.scalars(QUERY_BY_STATE[state], {"user_id": user_id})
     return '{"items":[' + ",".join(items_json.all()) + "]}"
