@@ -26,7 +26,7 @@ ACCOUNT_ALERT_TEXTS = {
     ),
     AlertKind.TEST: AlertText("Test alert", "Alerts are working. This is how they will arrive."),
 }
-NOTICE_HEADLINES = {AlertKind.TARGET: "At or under your target", AlertKind.OUTBID: "You're outbid"}
+NOTICE_HEADLINES = {AlertKind.TARGET: "At or under your target", AlertKind.OUTBID: "You’re outbid"}
 
 
 def render_alert_text(alert: AlertDetails, display_time: datetime) -> AlertText:

@@ -20,7 +20,7 @@ async def test_outbid_alert_is_sent_once(driver):
     await driver.dispatch_alerts(minutes=1)
 
     [push] = driver.pushes
-    assert push.title == "You're outbid · $40.00"
+    assert push.title == "You’re outbid · $40.00"
     assert push.body == "1986 Rookie #57 — $40.00 — 1 hour 30 minutes left"
 
 

@@ -50,7 +50,7 @@ UNUSABLE_ENTRIES = [
         pytest.param(ENDED, None, id="unwatched after its end"),
     ],
 )
-def test_item_without_news_is_not_written(stored, entry):
+def test_unchanged_item_is_not_written(stored, entry):
     assert reconcile_item(stored, entry).changes == []
 
 

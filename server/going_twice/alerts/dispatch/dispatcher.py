@@ -19,7 +19,7 @@ from going_twice.alerts.text import AlertText, render_alert_text
 from going_twice.clock import Clock
 from going_twice.database import TRANSIENT_DATABASE_ERRORS, SessionFactory
 from going_twice.devices.delivery import AlertPush
-from going_twice.devices.pushing import PushResult, PushSender
+from going_twice.devices.pushing import PUSH_LEASE_DURATION, PushResult, PushSender
 
 BATCH_SIZE = 500
 # In a burst, one batch is rendered while the database leases the next.
@@ -62,8 +62,13 @@ class AlertDispatcher:
             await record_outcomes(self._session_factory, outcomes)
             for outcome in outcomes:
                 self._unrecorded_outcomes.pop(outcome.id, None)
+
+        claim_time = self._clock.get_current_time()
         async with self._session_factory.begin() as session:
-            return await claim_due_alerts(session, BATCH_SIZE, self._clock.get_current_time())
+            claimed_alerts = await claim_due_alerts(session, BATCH_SIZE, claim_time)
+        # After a database stall the lease can have expired already. The next claim takes the batch.
+        has_lease_expired = self._clock.get_current_time() >= claim_time + PUSH_LEASE_DURATION
+        return [] if has_lease_expired else claimed_alerts
 
     def _start_deliveries(self, alerts: Sequence[ClaimedAlert]) -> set[asyncio.Task[Outcome]]:
         deliveries = {asyncio.create_task(self._deliver_alert(alert)) for alert in alerts}

@@ -43,4 +43,4 @@ def _validate_quiet_hours(prefs: AlertPrefs) -> None:
     if prefs.quiet_end is None:
         raise FieldValidationError("quietEnd", "Choose when quiet hours end.")
     if prefs.quiet_start == prefs.quiet_end:
-        raise FieldValidationError("quietEnd", "Quiet hours can't start and end at the same time.")
+        raise FieldValidationError("quietEnd", "Quiet hours can’t start and end at the same time.")

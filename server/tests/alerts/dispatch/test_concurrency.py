@@ -11,6 +11,7 @@ from going_twice.alerts.dispatch.recording import record_outcomes
 from going_twice.alerts.models import ScheduledAlert
 from going_twice.alerts.text import AlertText
 from tests.support.clock import START_TIME
+from tests.support.faults import block_writes, wait_for_blocked_statements
 from tests.support.push import BlockingPushDelivery
 
 
@@ -133,3 +134,18 @@ async def test_account_can_be_deleted_during_push(driver, user):
         response = await user.client.delete("/account")
 
     assert response.status_code == 204
+
+
+async def test_alert_whose_lease_expired_during_its_claim_waits_for_the_next_claim(
+    driver, services, clock
+):
+    await driver.add_auction(minutes_left=2)
+
+    async with asyncio.TaskGroup() as tasks, block_writes(services, ScheduledAlert):
+        tasks.create_task(driver.dispatch_alerts())
+        await wait_for_blocked_statements(services, "%UPDATE scheduled_alerts%")
+        clock.advance_time(timedelta(seconds=15))
+    push_count_after_stall = len(driver.pushes)
+    await driver.dispatch_alerts()
+
+    assert (push_count_after_stall, len(driver.pushes)) == (0, 1)

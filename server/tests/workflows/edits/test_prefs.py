@@ -79,7 +79,7 @@ async def test_concurrent_first_edits_are_both_stored(user):
     [
         (
             {"quietStart": "22:00", "quietEnd": "22:00"},
-            {"quietEnd": "Quiet hours can't start and end at the same time."},
+            {"quietEnd": "Quiet hours can’t start and end at the same time."},
         ),
         ({"quietStart": "22:00"}, {"quietEnd": "Choose when quiet hours end."}),
         ({"quietEnd": "07:00"}, {"quietStart": "Choose when quiet hours start."}),

@@ -1,5 +1,5 @@
 from datetime import timedelta
-from unittest.mock import patch
+from unittest.mock import AsyncMock, patch
 
 import pytest
 
@@ -52,6 +52,16 @@ async def test_sync_keeps_items_when_page_request_fails(fake_ebay, sync_watchlis
     await sync_watchlist()
 
     assert len(await fetch_items(user)) == 300
+
+
+async def test_sync_keeps_items_when_second_page_times_out(fake_ebay, sync_watchlist, user):
+    watch_items(fake_ebay, 300)
+    await sync_watchlist()
+    fake_ebay.delay_reply = AsyncMock(side_effect=[None, TimeoutError])
+
+    response = await user.client.post("/sync")
+
+    assert (response.status_code, len(await fetch_items(user))) == (502, 300)
 
 
 async def test_success_clears_the_error(fake_ebay, sync_watchlist, user):
