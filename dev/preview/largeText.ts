@@ -4,6 +4,8 @@ import { textStyles } from '../../src/config';
 const FONT_SCALE = 2;
 // On a phone, AppText sets this limit through `maxFontSizeMultiplier`.
 const MAX_FONT_SIZE = 42;
+// The tab bar turns font scaling off.
+const UNSCALED_TAB_LABEL_CSS = `[role=tab] [dir] { zoom: ${1 / FONT_SCALE} }`;
 
 function setFontScale(): void {
   Dimensions.get('window').fontScale = FONT_SCALE;
@@ -21,6 +23,7 @@ export function enableLargeText(): void {
       lineHeight: style.lineHeight * scale,
     });
   }
+  document.styleSheets[0]?.insertRule(UNSCALED_TAB_LABEL_CSS);
   setFontScale();
   Dimensions.addEventListener('change', setFontScale);
 }

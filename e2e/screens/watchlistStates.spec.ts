@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { MINUTE_MS } from '../../src/utils/durations';
 import { test } from '../support/screenFixtures';
 import {
@@ -58,6 +59,7 @@ test('eBay outage', async ({ app, captureState, ebay, server }) => {
   await ebay.failWatchlistCalls();
 
   await server.advanceClock(5 * MINUTE_MS);
+  await expect(app.getText('These items may be out of date')).toBeVisible();
   await captureState('watchlist-ending', 'Ending…');
   await server.advanceClock(10 * MINUTE_MS);
   await app.pressButton('Recently ended');
