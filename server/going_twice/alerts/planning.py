@@ -109,12 +109,13 @@ def _request_countdown_alerts(
         key = _get_key(request)
         if fired_times.get(key) == request.nominal_fire_at:
             return False
-        if key in upcoming_alerts:
-            # Also after its nominal time: quiet hours delayed it, or the end time moved earlier.
-            is_dropped = upcoming_alerts[key].status is AlertStatus.DROPPED
-            return not (is_dropped and is_superseded(request))
-        if key in fired_times:
+        upcoming_alert = upcoming_alerts.get(key)
+        is_planned = upcoming_alert and upcoming_alert.nominal_fire_at == request.nominal_fire_at
+        if key in fired_times and not is_planned:
             return request.nominal_fire_at > current_time + MIN_REPEAT_DELAY
+        if upcoming_alert:
+            # Also after its nominal time: quiet hours delayed it, or the end time moved earlier.
+            return not (upcoming_alert.status is AlertStatus.DROPPED and is_superseded(request))
         return request.nominal_fire_at >= current_time
 
     requests = (

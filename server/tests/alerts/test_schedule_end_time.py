@@ -77,6 +77,16 @@ async def test_reverted_extension_does_not_repeat_sent_alert(driver):
     assert len(driver.pushes) == 1
 
 
+async def test_shortened_extension_does_not_repeat_sent_alert_within_five_minutes(driver):
+    item = await driver.add_auction(minutes_left=2, offsets_minutes=[2])
+    await driver.dispatch_alerts()
+    await move_end(driver, item, hours=1)
+
+    await driver.sync_item(item, end_time=START_TIME + timedelta(minutes=5))
+
+    assert await driver.list_fire_times() == []
+
+
 async def test_earlier_end_sends_smallest_overtaken_offset_at_once(driver):
     item = await driver.add_auction(minutes_left=240)
 
