@@ -14,7 +14,7 @@ from going_twice.workflows.sync.failures import record_failure
 from going_twice.workflows.sync.fetch import fetch_watchlist
 from going_twice.workflows.sync.lease import LeaseLostError, keep_lease
 
-# Leaves database connections and event loop time to alert dispatch.
+# Leaves database connections to polls, lease renewals and call counting.
 MAX_CONCURRENT_APPLY_STEPS = 3
 
 logger = logging.getLogger(__name__)

@@ -19,9 +19,9 @@ PRE_ALERT_MAX_BACKOFF = timedelta(seconds=15)
 INITIAL_BACKOFF = timedelta(seconds=30)
 MAX_BACKOFF_EXPONENT = 12
 
-# Per worker. Only urgent syncs may use the upper half, so that slow routine ones cannot block them.
+# Per worker. Only pre-alert syncs may use the upper half, so that the others cannot delay them.
 MAX_RUNNING_SYNCS = 100
-MAX_RUNNING_NON_URGENT_SYNCS = 50
+MAX_RUNNING_OTHER_SYNCS = 50
 
 MIN_TIME = datetime.min.replace(tzinfo=UTC)
 
@@ -71,7 +71,9 @@ def select_due_user_ids(
     call_count = 0
     for reason, candidate in due_syncs:
         call_limit = budget.remaining_call_count if reason.is_urgent else budget.spare_call_count
-        sync_limit = MAX_RUNNING_SYNCS if reason.is_urgent else MAX_RUNNING_NON_URGENT_SYNCS
+        sync_limit = (
+            MAX_RUNNING_SYNCS if reason is SyncReason.PRE_ALERT else MAX_RUNNING_OTHER_SYNCS
+        )
         has_calls = call_count + candidate.page_count <= call_limit
         if has_calls and running_sync_count + len(user_ids) < sync_limit:
             user_ids.append(candidate.user_id)

@@ -42,9 +42,9 @@ def test_scarce_calls_go_to_the_most_important_syncs(remaining_call_count, expec
 
 @pytest.mark.parametrize(
     ("running_sync_count", "expected_user_ids"),
-    [(50, ["alert", "end"]), (99, ["alert"]), (100, [])],
+    [(48, ["alert", "end"]), (50, ["alert"]), (99, ["alert"]), (100, [])],
 )
-def test_busy_worker_keeps_capacity_for_urgent_syncs(running_sync_count, expected_user_ids):
+def test_busy_worker_keeps_capacity_for_pre_alert_syncs(running_sync_count, expected_user_ids):
     budget = CallBudget(5000, CallPlan())
 
     user_ids = select_due_user_ids(CANDIDATES, budget, running_sync_count, START_TIME)
