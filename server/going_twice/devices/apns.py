@@ -2,8 +2,9 @@
 
 import asyncio
 from datetime import datetime, timedelta
+from http import HTTPStatus
 
-import httpx
+import httpcore
 import jwt
 from pydantic import BaseModel, ValidationError
 from pydantic_core import to_json
@@ -25,9 +26,9 @@ from going_twice.settings import Settings
 
 # APNs rejects a provider token that is over an hour old, and a renewal within 20 minutes.
 PROVIDER_TOKEN_LIFETIME = timedelta(minutes=40)
-# httpx opens at most 100 streams on a connection, and its own queue takes quadratic time.
+# httpcore opens at most 100 streams on a connection, and its own queue takes quadratic time.
 MAX_CONCURRENT_REQUESTS = 100
-NETWORK_TIMEOUT_SECONDS = 5
+NETWORK_TIMEOUTS_SECONDS = {"connect": 5, "read": 5, "write": 5, "pool": 5}
 # A push that starts later could arrive after the caller's timeout, and its retry would repeat it.
 QUEUE_TIMEOUT_SECONDS = 5
 # APNs penalizes frequent reconnection, but routers drop a connection that is idle for minutes.
@@ -41,19 +42,19 @@ class Rejection(BaseModel):
     timestamp: datetime | None = None
 
 
-def create_apns_http_client() -> httpx.AsyncClient:
-    return httpx.AsyncClient(
-        http1=False,
-        http2=True,
-        timeout=NETWORK_TIMEOUT_SECONDS,
-        limits=httpx.Limits(keepalive_expiry=IDLE_CONNECTION_SECONDS),
+def create_apns_connection_pool() -> httpcore.AsyncConnectionPool:
+    # httpx's client, which wraps this pool, adds about half again to the CPU time of a push.
+    return httpcore.AsyncConnectionPool(
+        http1=False, http2=True, keepalive_expiry=IDLE_CONNECTION_SECONDS
     )
 
 
 class ApnsDelivery:
-    def __init__(self, settings: Settings, http_client: httpx.AsyncClient, clock: Clock) -> None:
+    def __init__(
+        self, settings: Settings, connection_pool: httpcore.AsyncConnectionPool, clock: Clock
+    ) -> None:
         self._settings = settings
-        self._http_client = http_client
+        self._connection_pool = connection_pool
         self._clock = clock
         self._base_urls = {
             PushEnvironment.PRODUCTION: settings.apns_production_url,
@@ -71,8 +72,8 @@ class ApnsDelivery:
             raise PushDeliveryError("QueueTimeout") from error
         request_task = asyncio.create_task(self._post_push(address, push))
         request_task.add_done_callback(lambda _: self._request_slots.release())
-        # httpx leaves the stream of a cancelled request open, and later requests then fail.
-        # So a request outlives the caller's timeout, and ends by the client's own.
+        # httpcore leaves the stream of a cancelled request open, and later requests then fail.
+        # So a request outlives the caller's timeout, and ends by its own.
         rejection = await asyncio.shield(request_task)
 
         if rejection is None:
@@ -95,14 +96,16 @@ class ApnsDelivery:
         provider_token = self._provider_token
 
         try:
-            response = await self._http_client.post(
+            response = await self._connection_pool.request(
+                "POST",
                 f"{self._base_urls[address.environment]}/3/device/{address.token}",
                 headers={"authorization": f"bearer {provider_token}", **request.headers},
                 content=to_json(request.payload),
+                extensions={"timeout": NETWORK_TIMEOUTS_SECONDS},
             )
-        except httpx.RequestError as error:
+        except (httpcore.NetworkError, httpcore.ProtocolError, httpcore.TimeoutException) as error:
             return Rejection(reason=type(error).__name__)
-        if response.is_success:
+        if response.status == HTTPStatus.OK:
             return None
 
         rejection = _parse_rejection(response)
@@ -120,8 +123,8 @@ class ApnsDelivery:
         )
 
 
-def _parse_rejection(response: httpx.Response) -> Rejection:
+def _parse_rejection(response: httpcore.Response) -> Rejection:
     try:
         return Rejection.model_validate_json(response.content)
     except ValidationError:
-        return Rejection(reason=f"HTTP {response.status_code}")
+        return Rejection(reason=f"HTTP {response.status}")

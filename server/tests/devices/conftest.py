@@ -1,7 +1,7 @@
 import pytest
 
 from dev.fake_apns import open_fake_apns
-from going_twice.devices.apns import ApnsDelivery, create_apns_http_client
+from going_twice.devices.apns import ApnsDelivery, create_apns_connection_pool
 from tests.support.alerts import driver
 
 __all__ = ["driver"]
@@ -17,11 +17,11 @@ async def fake_apns(clock):
 async def create_apns(fake_apns, settings, clock):
     """Return a factory of production APNs clients. Its arguments override their settings."""
     apns_settings = fake_apns.configure_settings(settings)
-    async with create_apns_http_client() as http_client:
+    async with create_apns_connection_pool() as connection_pool:
 
         def create_delivery(delivery_clock=clock, **overrides):
             delivery_settings = apns_settings.model_copy(update=overrides)
-            return ApnsDelivery(delivery_settings, http_client, delivery_clock)
+            return ApnsDelivery(delivery_settings, connection_pool, delivery_clock)
 
         yield create_delivery
 
