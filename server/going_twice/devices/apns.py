@@ -2,6 +2,7 @@
 
 import asyncio
 from datetime import datetime, timedelta
+from functools import partial
 from http import HTTPStatus
 
 import httpcore
@@ -33,6 +34,7 @@ NETWORK_TIMEOUTS_SECONDS = {"connect": 5, "read": 5, "write": 5, "pool": 5}
 QUEUE_TIMEOUT_SECONDS = 5
 # APNs penalizes frequent reconnection, but routers drop a connection that is idle for minutes.
 IDLE_CONNECTION_SECONDS = 120
+CLOSED_CONNECTION_ERRORS = (httpcore.ReadError, httpcore.RemoteProtocolError, httpcore.WriteError)
 INVALID_TOKEN_REASONS = {"BadDeviceToken", "DeviceTokenNotForTopic", "ExpiredToken", "Unregistered"}
 
 
@@ -96,12 +98,10 @@ class ApnsDelivery:
         provider_token = self._provider_token
 
         try:
-            response = await self._connection_pool.request(
-                "POST",
+            response = await self._post_request(
                 f"{self._base_urls[address.environment]}/3/device/{address.token}",
-                headers={"authorization": f"bearer {provider_token}", **request.headers},
-                content=to_json(request.payload),
-                extensions={"timeout": NETWORK_TIMEOUTS_SECONDS},
+                {"authorization": f"bearer {provider_token}", **request.headers},
+                to_json(request.payload),
             )
         except (httpcore.NetworkError, httpcore.ProtocolError, httpcore.TimeoutException) as error:
             return Rejection(reason=type(error).__name__)
@@ -112,6 +112,23 @@ class ApnsDelivery:
         if rejection.reason == "ExpiredProviderToken" and provider_token == self._provider_token:
             self._renew_provider_token()
         return rejection
+
+    async def _post_request(
+        self, url: str, headers: dict[str, str], content: bytes
+    ) -> httpcore.Response:
+        send_request = partial(
+            self._connection_pool.request,
+            "POST",
+            url,
+            headers=list(headers.items()),
+            content=content,
+            extensions={"timeout": NETWORK_TIMEOUTS_SECONDS},
+        )
+        try:
+            return await send_request()
+        except CLOSED_CONNECTION_ERRORS:
+            # The pool detects a closed HTTP/2 connection only by using it, and then opens another.
+            return await send_request()
 
     def _renew_provider_token(self) -> None:
         self._token_issued_at = self._clock.get_current_time()

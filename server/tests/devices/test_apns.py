@@ -1,13 +1,16 @@
 import asyncio
 import socket
 from datetime import timedelta
+from functools import partial
 
+import httpx
 import pytest
 
 from dev.fake_apns import ErrorReply
 from going_twice.devices.delivery import InvalidPushTokenError, PushAddress, PushDeliveryError
 from tests.support.clock import START_TIME, FrozenClock
 from tests.support.push import ADDRESS, create_alert_push
+from tests.support.tcp_proxy import open_tcp_proxy
 
 PUSH = create_alert_push()
 
@@ -93,6 +96,21 @@ async def test_refused_connection_is_a_delivery_error(create_apns):
 
         with pytest.raises(PushDeliveryError, match="Connect"):
             await apns.send_push(ADDRESS, PUSH)
+
+
+async def test_pushes_are_accepted_after_idle_connection_was_closed(
+    create_apns, fake_apns, settings
+):
+    url = httpx.URL(fake_apns.configure_settings(settings).apns_production_url)
+    async with open_tcp_proxy(partial(asyncio.open_connection, url.host, url.port)) as proxy:
+        apns = create_apns(apns_production_url=str(url.copy_with(port=proxy.port)))
+        await apns.send_push(ADDRESS, PUSH)
+        proxy.cut_connections()
+        proxy.restore_connections()
+
+        await asyncio.gather(*(apns.send_push(ADDRESS, PUSH) for _ in range(40)))
+
+    assert len(fake_apns.accepted_pushes) == 41
 
 
 async def test_more_pushes_than_streams_are_all_accepted(apns, fake_apns):
