@@ -107,12 +107,12 @@ def _request_countdown_alerts(
 
     def is_required(request: AlertRequest) -> bool:
         key = _get_key(request)
-        if fired_times.get(key) == request.nominal_fire_at:
-            return False
         upcoming_alert = upcoming_alerts.get(key)
-        is_planned = upcoming_alert and upcoming_alert.nominal_fire_at == request.nominal_fire_at
-        if key in fired_times and not is_planned:
-            return request.nominal_fire_at > current_time + MIN_REPEAT_DELAY
+        if key in fired_times:
+            # A pending repeat stays pending as its time approaches, so its delay has a fixed start.
+            is_pending = upcoming_alert and upcoming_alert.status is AlertStatus.PENDING
+            start_time = fired_times[key] if is_pending else current_time
+            return request.nominal_fire_at > start_time + MIN_REPEAT_DELAY
         if upcoming_alert:
             # Also after its nominal time: quiet hours delayed it, or the end time moved earlier.
             return not (upcoming_alert.status is AlertStatus.DROPPED and is_superseded(request))

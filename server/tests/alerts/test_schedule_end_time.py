@@ -87,6 +87,17 @@ async def test_shortened_extension_does_not_repeat_sent_alert_within_five_minute
     assert await driver.list_fire_times() == []
 
 
+async def test_second_extension_keeps_pending_repeat(driver, clock):
+    item = await driver.add_auction(minutes_left=2, offsets_minutes=[2])
+    await driver.dispatch_alerts()
+    await move_end(driver, item, minutes=60)
+    clock.advance_time(timedelta(minutes=59))
+
+    await move_end(driver, item, minutes=61)
+
+    assert await driver.list_fire_times() == [(2, "19:01")]
+
+
 async def test_earlier_end_sends_smallest_overtaken_offset_at_once(driver):
     item = await driver.add_auction(minutes_left=240)
 
