@@ -83,9 +83,9 @@ def reconcile_items(
 ) -> Reconciliation:
     missing_keys = _find_missing_keys(stored_items, watchlist)
     # Entries can shift between page requests, so one fetch of several pages proves no removal.
-    removed_keys = (
-        missing_keys if watchlist.page_count == 1 else missing_keys & previously_missing_keys
-    )
+    # Nor does one empty response, which a fault of the marketplace can also cause.
+    is_conclusive = watchlist.page_count == 1 and len(watchlist.entries) > 0
+    removed_keys = missing_keys if is_conclusive else missing_keys & previously_missing_keys
 
     changes = []
     for key in watchlist.entries.keys() | stored_items.keys():

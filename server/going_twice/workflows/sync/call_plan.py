@@ -77,4 +77,6 @@ def plan_calls(
 def _compute_reserve(urgent_call_count: int, remaining_call_count: int) -> int:
     if urgent_call_count > remaining_call_count:
         return math.ceil(remaining_call_count * OVERLOAD_RESERVE_PERCENT / 100)
-    return math.ceil(urgent_call_count * (100 + RESERVE_MARGIN_PERCENT) / 100)
+    margin = math.ceil(urgent_call_count * RESERVE_MARGIN_PERCENT / 100)
+    # A margin that took every other call would stop newly watched items from arriving.
+    return urgent_call_count + min(margin, (remaining_call_count - urgent_call_count) // 2)

@@ -66,6 +66,7 @@ async def load_candidates(
             or_(
                 imminent_alerts.c.user_id.is_not(None),
                 has_ending_item,
+                col(MarketplaceLink.sync_failure_count) > 0,
                 last_sync_at.is_(None),
                 last_sync_at <= current_time - plan.routine_interval,
             ),

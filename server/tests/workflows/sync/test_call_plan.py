@@ -18,7 +18,7 @@ WORKLOAD = Workload(page_count=10, urgent_call_count=100, refresh_duration=timed
         (950, CallPlan(110, 10 * MINUTE, 2 * MINUTE)),
         (710, CallPlan(110, 10 * MINUTE, 10 * MINUTE)),
         (410, CallPlan(110, 20 * MINUTE, 20 * MINUTE)),
-        (100, CallPlan(110, timedelta(days=1), timedelta(days=1))),
+        (100, CallPlan(100, timedelta(days=1), timedelta(days=1))),
     ],
 )
 def test_refreshes_slow_down_before_routine_syncs(remaining_call_count, expected_plan):
@@ -40,3 +40,9 @@ def test_tenth_of_the_calls_stays_spare_when_the_urgent_syncs_cannot_all_run():
     plan = plan_calls(workload, 5000, timedelta(hours=10))
 
     assert plan == CallPlan(4500, 30 * MINUTE, 30 * MINUTE)
+
+
+def test_reserve_margin_takes_at_most_half_of_the_other_calls():
+    workload = Workload(page_count=25, urgent_call_count=4600, refresh_duration=timedelta())
+
+    assert plan_calls(workload, 5000, timedelta(hours=24)).reserved_call_count == 4800

@@ -102,3 +102,14 @@ async def test_failed_sync_is_retried_with_backoff(user, fake_ebay, poll_after):
     call_counts = [await poll_after(seconds) for seconds in (0, 29, 1, 59, 1)]
 
     assert call_counts == [1, 0, 1, 0, 1]
+
+
+async def test_failed_requested_sync_is_retried_after_30_seconds(
+    user, fake_ebay, sync_watchlist, poll_after
+):
+    await sync_watchlist()
+    fake_ebay.set_error_response("http_503")
+    await user.client.post("/sync")
+    fake_ebay.set_error_response(None)
+
+    assert await poll_after(30) == 1
