@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from sqlalchemy import URL, exc, make_url
-from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+from sqlalchemy.ext.asyncio import AsyncConnection, async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 SessionFactory = async_sessionmaker[AsyncSession]
@@ -52,3 +52,12 @@ async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactor
         yield async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
     finally:
         await engine.dispose()
+
+
+@asynccontextmanager
+async def open_autocommit_connection(
+    session_factory: SessionFactory,
+) -> AsyncIterator[AsyncConnection]:
+    """Yield a connection without a transaction, which saves two round trips on a frequent path."""
+    async with session_factory() as session:
+        yield await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})

@@ -3,9 +3,9 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, DateTime, Numeric, Text, bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlalchemy.orm import class_mapper
 from sqlmodel import col
-from sqlmodel.ext.asyncio.session import AsyncSession
 
 from going_twice.watchlist.models import ItemState, WatchItem
 from going_twice.watchlist.schemas import WatchItemResponse
@@ -19,8 +19,8 @@ def _format_column(column_name: str) -> ColumnElement[str]:
     if isinstance(column.type, Numeric):
         return column.cast(Text)
     if isinstance(column.type, DateTime):
-        # Every connection's time zone is UTC.
-        return func.replace(func.to_char(column, ISO_8601_FORMAT), ".000000", "")
+        utc_text = func.to_char(func.timezone("UTC", column), ISO_8601_FORMAT)
+        return func.replace(utc_text, ".000000", "")
     return column
 
 
@@ -42,8 +42,7 @@ QUERY_BY_STATE = {
 }
 
 
-async def load_watchlist_json(session: AsyncSession, user_id: UUID, state: ItemState) -> str:
+async def load_watchlist_json(connection: AsyncConnection, user_id: UUID, state: ItemState) -> str:
     """Return the JSON of a `WatchlistResponse`."""
-    connection = await session.connection()
     items_json = await connection.scalars(QUERY_BY_STATE[state], {"user_id": user_id})
     return '{"items":[' + ",".join(items_json.all()) + "]}"

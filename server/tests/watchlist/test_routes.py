@@ -4,7 +4,9 @@ from functools import partial
 
 import pytest
 
+from going_twice.database import open_autocommit_connection, open_session_factory
 from going_twice.watchlist.schemas import WatchItemResponse
+from going_twice.watchlist.serialization import load_watchlist_json
 from tests.support.clock import START_TIME
 from tests.support.ebay import edit_first_item, fetch_item_values, fetch_items
 from tests.support.watchlist import create_item
@@ -93,3 +95,16 @@ async def test_etag_does_not_match_for_another_state(user):
     headers = await fetch_conditional_headers(user)
 
     assert (await user.client.get("/watchlist?state=ended", headers=headers)).status_code == 200
+
+
+async def test_times_are_utc_in_any_connection_time_zone(add_item, user, database_url, monkeypatch):
+    await add_item(end_time=START_TIME + HOUR)
+    monkeypatch.setenv("PGTZ", "America/Chicago")
+
+    async with (
+        open_session_factory(database_url) as session_factory,
+        open_autocommit_connection(session_factory) as connection,
+    ):
+        watchlist_json = await load_watchlist_json(connection, user.id, "active")
+
+    assert '"endTime":"2027-01-10T19:00:00Z"' in watchlist_json
