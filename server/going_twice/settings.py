@@ -5,6 +5,7 @@ from pathlib import Path
 from typing import Annotated, Self
 
 from cryptography.fernet import Fernet
+from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import AfterValidator, Field, HttpUrl, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -65,7 +66,6 @@ class Settings(DatabaseSettings):
 
     apns_key_id: str = ""
     apns_team_id: str = ""
-    # The PEM text of the .p8 key file.
     apns_private_key: SecretStr = SecretStr("")
     apns_topic: str = "com.goingtwice.app"
     apns_production_url: BaseUrl = "https://api.push.apple.com"
@@ -80,6 +80,18 @@ class Settings(DatabaseSettings):
     def validate_encryption_key(cls, key: SecretStr) -> SecretStr:
         Fernet(key.get_secret_value())
         return key
+
+    @field_validator("apns_private_key")
+    @classmethod
+    def normalize_apns_private_key(cls, key: SecretStr) -> SecretStr:
+        # Many environment files hold a multi-line value on one line, with escaped line breaks.
+        pem_text = key.get_secret_value().replace("\\n", "\n")
+        if pem_text:
+            try:
+                load_pem_private_key(pem_text.encode(), password=None)
+            except ValueError:
+                raise ValueError("expected the PEM text of the .p8 file") from None
+        return SecretStr(pem_text)
 
     @model_validator(mode="after")
     def validate_apns_credentials(self) -> Self:

@@ -1,5 +1,6 @@
 import pytest
 
+from dev.fake_apns import FakeApns
 from dev.processes import convert_to_environment
 from going_twice.cli import load_settings
 from going_twice.settings import Settings
@@ -15,6 +16,11 @@ def load_with_environment(settings, monkeypatch):
     return load_overridden_settings
 
 
+@pytest.fixture
+def apns_environment(settings, clock):
+    return convert_to_environment(FakeApns(clock, "http://localhost").configure_settings(settings))
+
+
 @pytest.mark.parametrize("scheme", ["postgres", "postgresql", "postgresql+psycopg"])
 def test_database_url_scheme_is_normalized(load_with_environment, scheme):
     settings = load_with_environment(DATABASE_URL=f"{scheme}://localhost/app")
@@ -28,11 +34,21 @@ def test_trailing_slash_is_removed_from_url(load_with_environment):
     assert settings.public_url == "https://example.com/api"
 
 
-@pytest.mark.parametrize(("value", "expected_result"), [("", False), ("value", True)])
-def test_apns_is_configured_by_its_credentials(load_with_environment, value, expected_result):
-    settings = load_with_environment(APNS_KEY_ID=value, APNS_TEAM_ID=value, APNS_PRIVATE_KEY=value)
+def test_apns_is_not_configured_by_default(load_with_environment):
+    assert not load_with_environment().is_apns_configured
 
-    assert settings.is_apns_configured is expected_result
+
+def test_apns_is_configured_by_its_credentials(load_with_environment, apns_environment):
+    assert load_with_environment(**apns_environment).is_apns_configured
+
+
+def test_apns_private_key_can_have_escaped_line_breaks(load_with_environment, apns_environment):
+    pem_text = apns_environment["APNS_PRIVATE_KEY"]
+    apns_environment["APNS_PRIVATE_KEY"] = pem_text.replace("\n", "\\n")
+
+    settings = load_with_environment(**apns_environment)
+
+    assert settings.apns_private_key.get_secret_value() == pem_text
 
 
 @pytest.mark.parametrize("name", ["JWT_SECRET", "TOKEN_ENCRYPTION_KEY", "EBAY_CLIENT_SECRET"])
@@ -50,6 +66,7 @@ def test_secret_has_no_default(load_with_environment, name):
         "TOKEN_ENCRYPTION_KEY",
         "MAIL_FROM",
         "APNS_KEY_ID",
+        "APNS_PRIVATE_KEY",
     ],
 )
 def test_invalid_setting_is_named_without_its_value(load_with_environment, name):
