@@ -11,7 +11,7 @@ from going_twice.database import SessionFactory
 from going_twice.devices.delivery import PushDelivery
 from going_twice.devices.pushing import PUSH_LEASE_DURATION, PushSender
 
-DISPATCH_INTERVAL_SECONDS = 0.5
+DISPATCH_INTERVAL_SECONDS = 0.25
 ACTIVITY_INTERVAL_SECONDS = 2
 
 
