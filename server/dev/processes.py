@@ -20,7 +20,7 @@ CONSOLE_SCRIPT = str(Path(sys.executable).with_name("going-twice"))
 API_COMMAND = [CONSOLE_SCRIPT, "api", "--port", "0"]
 API_READY_PATTERN = r"running on (http://\S+)"
 WORKER_COMMAND = [CONSOLE_SCRIPT, "worker"]
-WORKER_READY_PATTERN = "Worker started"
+WORKER_READY_PATTERN = "Worker started: job_group=alerts"
 OUTPUT_TIMEOUT_SECONDS = 60
 
 

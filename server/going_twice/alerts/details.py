@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 from datetime import datetime, time
 from decimal import Decimal
-from typing import Any, NamedTuple
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlmodel import col, func
@@ -54,7 +54,7 @@ class AlertDetails(NamedTuple):
 ITEM_COLUMN_COUNT = len(ItemDetails._fields)
 
 # The columns of `ItemDetails`, then those of `AlertDetails`.
-DETAILS_QUERY = Select[*tuple[Any, ...]](
+DETAILS_QUERY = Select[*tuple[object, ...]](
     col(WatchItem.title),
     col(WatchItem.variation),
     col(WatchItem.current_price),

@@ -6,8 +6,8 @@ from fastapi import APIRouter, Query, Request
 from going_twice.accounts.authentication import CurrentSession
 from going_twice.accounts.locking import lock_authenticated_user
 from going_twice.accounts.rate_limits import RateLimit, RateLimitedError, enforce_rate_limit
+from going_twice.alerts.alert_list import create_alert_response, load_alert_list
 from going_twice.alerts.details import load_alert_details
-from going_twice.alerts.listing import create_alert_response, load_alert_list
 from going_twice.alerts.live_activities.selection import load_selections
 from going_twice.alerts.local_schedule import load_local_schedule
 from going_twice.alerts.models import AlertStatus

@@ -55,6 +55,8 @@ class WatchItem(SQLModel, table=True):
     offsets_minutes: list[int] | None = Field(default=None, sa_type=INTEGER_ARRAY)
     target_price: Decimal | None = Field(default=None, sa_type=MONEY)
     target_currency: str | None = Field(default=None, max_length=3)
+
+    # Written by `update_target_alerts`, after a sync or an edit.
     target_notified_at: datetime | None = Field(default=None, sa_type=TIMESTAMP)
     # Maps a field name to the ISO 8601 time of its latest edit, for last-write-wins.
     field_edit_times: dict[str, str] = Field(default_factory=dict, sa_type=JSON_OBJECT)

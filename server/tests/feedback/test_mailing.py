@@ -93,14 +93,17 @@ async def test_smtp_failure_is_retried_after_five_seconds(
     assert len(mail_sink.messages) == expected_message_count
 
 
-async def test_retry_delay_grows_with_each_failure(user, clock, run_mail_job, mail_sink):
+@pytest.mark.parametrize(("delay_seconds", "expected_message_count"), [(19, 0), (20, 1)])
+async def test_retry_delay_grows_with_each_failure(
+    user, clock, run_mail_job, mail_sink, delay_seconds, expected_message_count
+):
     await post_feedback(user.client)
     mail_sink.is_available = False
     for _ in range(2):
         await run_mail_job()
-        clock.advance_time(timedelta(seconds=5))
+        clock.advance_time(timedelta(seconds=delay_seconds))
     mail_sink.is_available = True
 
     await run_mail_job()
 
-    assert mail_sink.messages == []
+    assert len(mail_sink.messages) == expected_message_count

@@ -92,8 +92,8 @@ class EbayClient:
         if response.status_code == httpx.codes.UNAUTHORIZED:
             raise AccessTokenRejectedError("eBay returned HTTP 401")
         response.raise_for_status()
-        # A thread keeps the event loop, and with it alert dispatch, responsive. Several threads
-        # would compete with the loop for the interpreter lock, hence one page at a time.
+        # A thread keeps the event loop responsive. Several threads would compete with the loop
+        # for the interpreter lock, hence one page at a time.
         async with self._parser_lock:
             return await asyncio.to_thread(
                 parse_watchlist_page,

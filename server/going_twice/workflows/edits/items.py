@@ -2,7 +2,6 @@
 
 from collections.abc import Mapping, Set
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 from sqlmodel import col, func, select, update
@@ -84,7 +83,7 @@ async def edit_items(
     await _propagate_item_changes(session, user, set(edit.item_ids), current_time)
 
 
-def _is_target_changed(item: WatchItem, changes: Mapping[str, Any]) -> bool:
+def _is_target_changed(item: WatchItem, changes: Mapping[str, object]) -> bool:
     return "target_price" in changes and (
         changes["target_price"] != item.target_price or item.target_currency != item.currency
     )

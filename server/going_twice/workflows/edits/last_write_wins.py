@@ -1,15 +1,15 @@
 from collections.abc import Mapping
 from datetime import datetime
-from typing import Any, NamedTuple
+from typing import NamedTuple
 
 
 class ResolvedEdit(NamedTuple):
-    changes: dict[str, Any]
+    changes: dict[str, object]
     field_edit_times: dict[str, str]
 
 
 def resolve_edit(
-    changes: Mapping[str, Any], edited_at: datetime, field_edit_times: Mapping[str, str]
+    changes: Mapping[str, object], edited_at: datetime, field_edit_times: Mapping[str, str]
 ) -> ResolvedEdit:
     """Return the `changes` that no later edit has overwritten, and the new `field_edit_times`."""
     winning_changes = {

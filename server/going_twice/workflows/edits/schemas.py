@@ -1,5 +1,4 @@
 from datetime import datetime, time
-from typing import Any
 from uuid import UUID
 
 from pydantic import MISSING, AwareDatetime, Field, StrictBool, field_serializer, field_validator
@@ -15,7 +14,7 @@ class EditRequest(RequestModel):
 
     edited_at: AwareDatetime | MISSING = MISSING
 
-    def get_changes(self) -> dict[str, Any]:
+    def get_changes(self) -> dict[str, object]:
         return self.model_dump(exclude={"edited_at"})
 
     def get_edit_time(self, current_time: datetime) -> datetime:

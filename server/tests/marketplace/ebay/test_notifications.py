@@ -43,7 +43,7 @@ async def test_malformed_key_id_is_not_looked_up(marketplace_client, fake_ebay):
     assert fake_ebay.call_counts["public_key"] == 0
 
 
-@pytest.mark.parametrize(("elapsed_minutes", "expected_lookup_count"), [(59, 1), (180, 2)])
+@pytest.mark.parametrize(("elapsed_minutes", "expected_lookup_count"), [(59, 1), (61, 2)])
 async def test_public_key_is_cached_for_an_hour(
     marketplace_client, fake_ebay, clock, signature, elapsed_minutes, expected_lookup_count
 ):
