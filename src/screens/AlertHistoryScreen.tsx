@@ -10,12 +10,8 @@ import {
 import { ListPlaceholder, SectionedList } from '../components/watchlist';
 import { useAlerts, useConnectionStatus } from '../hooks/data';
 import { useDateFormats, useOpenItem } from '../hooks/watchlist';
-import type { RootStackScreenProps, ScheduledAlert } from '../types';
-import { groupIntoSections } from '../utils';
-
-function getAlertTimeMs(alert: ScheduledAlert): number {
-  return Date.parse(alert.sentAt ?? alert.fireAt);
-}
+import type { RootStackScreenProps } from '../types';
+import { getAlertTimeMs, groupIntoSections } from '../utils';
 
 export function AlertHistoryScreen({
   navigation,

@@ -6,7 +6,7 @@ import { createDeviceRegistration, createSystemDisplays } from './device';
 import { createEditQueue, type Edit } from './edits';
 import { createRequestedItem } from './links';
 import { createMarketplaceLinking, createSync } from './marketplace';
-import { createRefresher } from './refresh';
+import { createDueAlertPoller, createRefresher } from './refresh';
 import { createSession, createSignOutQueue } from './session';
 
 export type Services = ReturnType<typeof composeServices>;
@@ -100,6 +100,7 @@ export function composeServices(adapters: Adapters) {
     sync,
     systemDisplays,
     updatesSocket,
+    pollDueAlerts: createDueAlertPoller({ ...core, refresher }),
     refreshDeviceState,
     registerDevice,
     sendTestAlert,

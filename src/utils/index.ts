@@ -1,3 +1,4 @@
+export { getAlertTimeMs } from './alertTime';
 export { countCharacters } from './characters';
 export { coalesceCalls, createMutex, type Mutex } from './concurrency';
 export { formatCount } from './count';

@@ -1,5 +1,5 @@
 import type { PushGateway } from '../adapters';
-import type { EditedData } from '../edits';
+import type { EditedData, UnscheduledChanges } from '../edits';
 import type { ErrorReporter, ServerClock } from '../runtime';
 import type { AlertLedger } from './alertLedger';
 
@@ -10,4 +10,5 @@ export interface AlertContext {
   ledger: AlertLedger;
   pushGateway: PushGateway;
   reportError: ErrorReporter;
+  unscheduledChanges: UnscheduledChanges;
 }

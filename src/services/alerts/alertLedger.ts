@@ -2,13 +2,17 @@ import type { LocalScheduleEntry } from '../../types';
 import type { LocalAlert } from '../adapters';
 import type { Persistence } from '../storage';
 
-// Well above the 200 alerts that the server lists, so that no listed alert is forgotten.
+// Well above the 200 alerts that the server lists, so that no listed alert is evicted.
 const MAX_SHOWN_ALERT_COUNT = 1000;
 
 /** An alert at one time. The server keeps an alert's id when it moves its `fireAt`. */
 export interface AlertOccurrence {
   id: string;
   fireAt: string;
+  // A stored record can lack these three, and only a local trigger has an `endTime`.
+  kind?: Trigger['kind'];
+  watchItemId?: string | null;
+  endTime?: string;
 }
 
 export type Trigger = LocalAlert & LocalScheduleEntry;
@@ -35,8 +39,12 @@ export function createAlertLedger(persistence: Persistence) {
     return getTriggers().find(trigger => trigger.id === alertId);
   }
 
+  function getShownAlerts(): AlertOccurrence[] {
+    return store.getState().shownAlerts;
+  }
+
   function findShownAlert(alertId: string): AlertOccurrence | undefined {
-    return store.getState().shownAlerts.find(alert => alert.id === alertId);
+    return getShownAlerts().find(alert => alert.id === alertId);
   }
 
   function getTriggersExcept(alertIds: string[]): Trigger[] {
@@ -57,13 +65,16 @@ export function createAlertLedger(persistence: Persistence) {
   async function recordShownAlert({
     id,
     fireAt,
+    kind,
+    watchItemId,
+    endTime,
   }: AlertOccurrence): Promise<void> {
     await store.setState(({ shownAlerts }) => ({
       triggers: getTriggersExcept([id]),
-      shownAlerts: [{ id, fireAt }, ...shownAlerts].slice(
-        0,
-        MAX_SHOWN_ALERT_COUNT,
-      ),
+      shownAlerts: [
+        { id, fireAt, kind, watchItemId, endTime },
+        ...shownAlerts,
+      ].slice(0, MAX_SHOWN_ALERT_COUNT),
     }));
   }
 
@@ -74,6 +85,7 @@ export function createAlertLedger(persistence: Persistence) {
   return {
     getTriggers,
     findTrigger,
+    getShownAlerts,
     findShownAlert,
     recordTrigger,
     removeTriggers,

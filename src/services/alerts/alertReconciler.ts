@@ -1,7 +1,11 @@
 import { createMutex } from '../../utils';
 import type { Adapters } from '../adapters';
 import type { ServerCache } from '../cache';
-import { readEditedData, type EditQueue } from '../edits';
+import {
+  readEditedData,
+  readUnscheduledChanges,
+  type EditQueue,
+} from '../edits';
 import { createTimer, type ErrorReporter, type ServerClock } from '../runtime';
 import type { SessionState } from '../session';
 import type { Persistence } from '../storage';
@@ -61,7 +65,15 @@ export function createAlertReconciler({
 
   function createContext(): AlertContext {
     const data = readEditedData(cache, editQueue);
-    return { clock, data, ledger, pushGateway, reportError };
+    const unscheduledChanges = readUnscheduledChanges(cache, editQueue);
+    return {
+      clock,
+      data,
+      ledger,
+      pushGateway,
+      reportError,
+      unscheduledChanges,
+    };
   }
 
   async function reconcileTriggers(): Promise<void> {
@@ -110,6 +122,9 @@ export function createAlertReconciler({
   return {
     reconcileAlerts: () => runExclusive(reconcileAlerts),
     reconcileTriggers: () => runExclusive(reconcileTriggers),
+    reconcilePublishedAlerts: () => runExclusive(reconcilePublishedAlerts),
+    findTrigger: ledger.findTrigger,
+    findShownAlert: ledger.findShownAlert,
     recordDelivery: (alertId: string) =>
       runExclusive(() => recordDelivery(alertId)),
     clearAlerts: () => runExclusive(clearAlerts),

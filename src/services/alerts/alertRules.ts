@@ -1,9 +1,10 @@
 import type { ScheduledAlert, WatchItem } from '../../types';
 import { MINUTE_MS, SECOND_MS } from '../../utils';
 import type { EditedData } from '../edits';
-import type { Trigger } from './alertLedger';
+import type { AlertContext } from './alertContext';
+import type { AlertLedger, Trigger } from './alertLedger';
 
-/** A trigger this close to its time is left alone: changing it could race with its firing. */
+/** A trigger this close to its time is not rescheduled: that could race with its firing. */
 const IMMINENT_TRIGGER_MS = 2 * SECOND_MS;
 const MAX_COUNTDOWN_AGE_MS = 2 * MINUTE_MS;
 
@@ -23,8 +24,17 @@ export function hasEnded(
   return endTime !== null && Date.parse(endTime) <= currentTimeMs;
 }
 
+function isOffsetRemoved(
+  { offsetMinutes }: Alert,
+  offsetsMinutes: number[] | undefined,
+): boolean {
+  return (
+    offsetMinutes !== null && offsetsMinutes?.includes(offsetMinutes) === false
+  );
+}
+
 /** Whether the user has turned `alert` off, which the server may not know yet. */
-export function isAlertDisabled(
+function isAlertDisabled(
   alert: Alert,
   { itemsById, prefs }: EditedData,
 ): boolean {
@@ -33,12 +43,49 @@ export function isAlertDisabled(
   }
   const item = itemsById.get(alert.watchItemId);
   const offsetsMinutes = item && (item.offsetsMinutes ?? prefs?.offsetsMinutes);
-  const isOffsetRemoved =
-    alert.offsetMinutes !== null &&
-    offsetsMinutes?.includes(alert.offsetMinutes) === false;
 
   return (
-    prefs?.enabled === false || item?.alertsEnabled === false || isOffsetRemoved
+    prefs?.enabled === false ||
+    item?.alertsEnabled === false ||
+    isOffsetRemoved(alert, offsetsMinutes)
+  );
+}
+
+/**
+ * Whether this phone has turned a scheduled `alert` off since the schedule was fetched. Cached
+ * settings do not count, because they can be older than the schedule.
+ */
+export function isTriggerDisabled(
+  alert: Alert,
+  { data, unscheduledChanges: { changesByItemId, prefsChanges } }: AlertContext,
+): boolean {
+  if (alert.watchItemId === null) {
+    return false;
+  }
+  const itemChanges = changesByItemId.get(alert.watchItemId) ?? {};
+  const item = { ...data.itemsById.get(alert.watchItemId), ...itemChanges };
+  const changedItemOffsets =
+    itemChanges.offsetsMinutes === null
+      ? data.prefs?.offsetsMinutes
+      : itemChanges.offsetsMinutes;
+  const changedDefaultOffsets =
+    item.offsetsMinutes === null ? prefsChanges.offsetsMinutes : undefined;
+
+  return (
+    prefsChanges.enabled === false ||
+    itemChanges.alertsEnabled === false ||
+    isOffsetRemoved(alert, changedDefaultOffsets ?? changedItemOffsets)
+  );
+}
+
+/** Whether a later countdown alert of the same item is due or was shown. */
+function isTriggerSuperseded(trigger: Trigger, ledger: AlertLedger): boolean {
+  const dueTriggers = ledger.getTriggers().filter(isTriggerDue);
+  return [...dueTriggers, ...ledger.getShownAlerts()].some(
+    ({ kind, watchItemId, fireAt }) =>
+      kind === 'countdown' &&
+      watchItemId === trigger.watchItemId &&
+      Date.parse(fireAt) > Date.parse(trigger.fireAt),
   );
 }
 
@@ -73,12 +120,11 @@ export function isPublishedAlertRelevant(
  */
 export function isTriggerRelevant(
   trigger: Trigger,
-  data: EditedData,
-  currentTimeMs: number,
+  context: AlertContext,
 ): boolean {
   return (
-    !hasEnded(trigger, currentTimeMs) &&
-    !isAlertExpired(trigger, currentTimeMs) &&
-    !isAlertDisabled(trigger, data)
+    !hasEnded(trigger, context.clock.getCurrentTimeMs()) &&
+    !isTriggerSuperseded(trigger, context.ledger) &&
+    !isTriggerDisabled(trigger, context)
   );
 }

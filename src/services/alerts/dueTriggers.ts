@@ -2,6 +2,7 @@ import { HOUR_MS, SECOND_MS } from '../../utils';
 import type { AlertContext } from './alertContext';
 import type { Trigger } from './alertLedger';
 import { isTriggerRelevant } from './alertRules';
+import { correctTimeLeft } from './alertText';
 
 /** How long the OS has to fire a trigger before the app displays the alert itself. */
 const GRACE_PERIOD_MS = 5 * SECOND_MS;
@@ -26,12 +27,8 @@ export function getNextCheckDelayMs(triggers: Trigger[]): number {
  * Settles each trigger whose time has passed. One that the OS no longer lists has fired,
  * possibly with no event. One that it still lists is an inexact alarm or was lost to a force stop.
  */
-export async function settleDueTriggers({
-  clock,
-  data,
-  ledger,
-  pushGateway,
-}: AlertContext): Promise<void> {
+export async function settleDueTriggers(context: AlertContext): Promise<void> {
+  const { clock, ledger, pushGateway } = context;
   const dueTriggers = ledger
     .getTriggers()
     .filter(trigger => trigger.triggerTimeMs <= Date.now());
@@ -43,8 +40,10 @@ export async function settleDueTriggers({
         continue;
       }
       await pushGateway.cancelScheduledAlerts([trigger.id]);
-      if (isTriggerRelevant(trigger, data, clock.getCurrentTimeMs())) {
-        await pushGateway.displayAlert(trigger);
+      if (isTriggerRelevant(trigger, context)) {
+        await pushGateway.displayAlert(
+          correctTimeLeft(trigger, trigger.endTime, clock.getCurrentTimeMs()),
+        );
       }
     }
     await ledger.recordShownAlert(trigger);

@@ -9,11 +9,12 @@ export { createAlertPermissions } from './alertPermissions';
 export { createAlertReconciler, type AlertReconciler } from './alertReconciler';
 export {
   hasEnded,
-  isAlertDisabled,
   isPublishedAlertRelevant,
+  isTriggerDisabled,
   isTriggerDue,
   isTriggerRelevant,
 } from './alertRules';
+export { correctTimeLeft } from './alertText';
 export { getNextCheckDelayMs, settleDueTriggers } from './dueTriggers';
 export { displayPublishedAlerts } from './publishedAlerts';
 export { createTriggerScheduler } from './triggerScheduler';

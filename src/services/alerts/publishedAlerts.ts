@@ -1,5 +1,5 @@
 import type { ScheduledAlert } from '../../types';
-import { SECOND_MS } from '../../utils';
+import { getAlertTimeMs, SECOND_MS } from '../../utils';
 import type { AlertContext } from './alertContext';
 import { isPublishedAlertRelevant, isTriggerDue } from './alertRules';
 
@@ -37,7 +37,7 @@ export async function displayPublishedAlerts(
   const currentTimeMs = clock.getCurrentTimeMs();
 
   const missedAlerts = alerts.filter(alert => {
-    const publishTimeMs = Date.parse(alert.sentAt ?? alert.fireAt);
+    const publishTimeMs = getAlertTimeMs(alert);
     const isPushExpected =
       isPushEnabled && currentTimeMs < publishTimeMs + PUSH_TIMEOUT_MS;
     return (

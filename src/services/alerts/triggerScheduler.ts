@@ -1,7 +1,11 @@
 import type { LocalScheduleEntry } from '../../types';
 import type { AlertContext } from './alertContext';
 import type { Trigger } from './alertLedger';
-import { isAlertDisabled, isTriggerRelevant, isTriggerDue } from './alertRules';
+import {
+  isTriggerDisabled,
+  isTriggerDue,
+  isTriggerRelevant,
+} from './alertRules';
 
 /** A smaller skew correction does not recreate a trigger. */
 const SKEW_TOLERANCE_MS = 500;
@@ -21,17 +25,18 @@ function areTriggersEquivalent(first: Trigger, second: Trigger): boolean {
 }
 
 async function cancelObsoleteTriggers(
-  { clock, data, ledger, pushGateway }: AlertContext,
+  context: AlertContext,
   entries: LocalScheduleEntry[],
   scheduledIds: string[],
 ): Promise<void> {
+  const { clock, ledger, pushGateway } = context;
   const currentTimeMs = clock.getCurrentTimeMs();
   const triggers = ledger.getTriggers();
   // The server stops listing an alert at its time, which can precede the firing on this phone.
   const dueTriggers = triggers.filter(
     trigger =>
       (isTriggerDue(trigger) || Date.parse(trigger.fireAt) <= currentTimeMs) &&
-      isTriggerRelevant(trigger, data, currentTimeMs),
+      isTriggerRelevant(trigger, context),
   );
 
   const obsoleteIds = new Set([
@@ -88,7 +93,7 @@ export function createTriggerScheduler() {
     schedule: LocalScheduleEntry[],
   ): Promise<void> {
     const entries = schedule.filter(
-      entry => !isAlertDisabled(entry, context.data),
+      entry => !isTriggerDisabled(entry, context),
     );
     const scheduledIds = await context.pushGateway.listScheduledAlertIds();
 

@@ -1,6 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
-import type { AlertStatus } from '../../types';
+import type { AlertStatus, ApiSchemas } from '../../types';
 import type { Api, Watchlist } from '../api';
+import type { Edit } from '../edits';
 import { shareWatchlist } from './shareWatchlist';
 
 export const ALERT_LISTS_QUERY_KEY = ['alertLists'];
@@ -8,7 +9,10 @@ export const ALERT_LISTS_QUERY_KEY = ['alertLists'];
 /** An alert is 'failed' while its push to another of the user's phones fails. */
 export const PUBLISHED_STATUSES: readonly AlertStatus[] = ['sent', 'failed'];
 
-export type Queries = ReturnType<typeof createQueries>;
+type CachedSchedule = ApiSchemas['LocalScheduleResponse'] & {
+  /** The edits that the server has acknowledged since this response. */
+  laterEdits?: Edit[];
+};
 
 /** The refresher fetches every query. An `enabled` one is fetched only while a screen shows it. */
 export function createQueries(api: Api) {
@@ -35,7 +39,7 @@ export function createQueries(api: Api) {
     }),
     localSchedule: queryOptions({
       queryKey: ['localSchedule'],
-      queryFn: api.alerts.fetchLocalSchedule,
+      queryFn: (): Promise<CachedSchedule> => api.alerts.fetchLocalSchedule(),
     }),
     publishedAlerts: queryOptions({
       queryKey: ['publishedAlerts'],

@@ -3,7 +3,7 @@ import {
   persistQueryClientSave,
   type Persister,
 } from '@tanstack/query-persist-client-core';
-import { QueryClient } from '@tanstack/react-query';
+import { matchQuery, QueryClient, type Query } from '@tanstack/react-query';
 import type { Api } from '../api';
 import type { ErrorReporter } from '../runtime';
 import { chunkedStorage } from '../storage';
@@ -11,18 +11,22 @@ import { createQueries } from './queries';
 
 // Increment this when a cached response changes incompatibly. An older cache is then refetched.
 const FORMAT_VERSION = '1';
-const STORAGE_KEY = 'queryCache';
 
 // TanStack's AsyncStorage persister throttles with timers, which stop in a background process.
-const persister: Persister = {
-  persistClient: client =>
-    chunkedStorage.setItem(STORAGE_KEY, JSON.stringify(client)),
-  async restoreClient() {
-    const storedJson = await chunkedStorage.getItem(STORAGE_KEY);
-    return storedJson ? JSON.parse(storedJson) : undefined;
-  },
-  removeClient: () => chunkedStorage.removeItem(STORAGE_KEY),
-};
+function createPersister(storageKey: string): Persister {
+  return {
+    persistClient: client =>
+      chunkedStorage.setItem(storageKey, JSON.stringify(client)),
+    async restoreClient() {
+      const storedJson = await chunkedStorage.getItem(storageKey);
+      return storedJson ? JSON.parse(storedJson) : undefined;
+    },
+    removeClient: () => chunkedStorage.removeItem(storageKey),
+  };
+}
+
+const mainPersister = createPersister('queryCache');
+const schedulePersister = createPersister('scheduleCache');
 
 export type ServerCache = ReturnType<typeof createServerCache>;
 
@@ -31,7 +35,7 @@ export function createServerCache(api: Api, reportError: ErrorReporter) {
   const queryClient = new QueryClient({
     defaultOptions: {
       queries: {
-        // Hooks only observe: a fetch of their own could overtake an edit.
+        // Hooks only observe: a fetch of their own could race with an edit.
         enabled: false,
         gcTime: Infinity,
         networkMode: 'always',
@@ -40,35 +44,69 @@ export function createServerCache(api: Api, reportError: ErrorReporter) {
       },
     },
   });
-  const persistOptions = { queryClient, persister, buster: FORMAT_VERSION };
+  const queries = createQueries(api);
+  const persistOptions = { queryClient, buster: FORMAT_VERSION };
 
-  /** An unreadable cache is discarded. */
-  function restoreCache(): Promise<void> {
+  function isScheduleQuery(query: Query): boolean {
+    return matchQuery({ queryKey: queries.localSchedule.queryKey }, query);
+  }
+
+  function restoreQueries(persister: Persister): Promise<void> {
     return persistQueryClientRestore({
       ...persistOptions,
+      persister,
       maxAge: Infinity,
     }).catch(reportError);
   }
 
-  function saveCache(): Promise<void> {
+  function saveQueries(
+    persister: Persister,
+    isIncluded: (query: Query) => boolean,
+  ): Promise<void> {
     return persistQueryClientSave({
       ...persistOptions,
+      persister,
       // The default omits a query whose last fetch failed, which is every query when offline.
       dehydrateOptions: {
-        shouldDehydrateQuery: query => query.state.data !== undefined,
+        shouldDehydrateQuery: query =>
+          isIncluded(query) && query.state.data !== undefined,
       },
     }).catch(reportError);
   }
 
+  /** An unreadable cache is discarded. */
+  async function restoreCache(): Promise<void> {
+    await Promise.all([
+      restoreQueries(mainPersister),
+      restoreQueries(schedulePersister),
+    ]);
+  }
+
+  /** Saves the local schedule without the watchlist, which can take megabytes. */
+  function saveSchedule(): Promise<void> {
+    return saveQueries(schedulePersister, isScheduleQuery);
+  }
+
+  async function saveCache(): Promise<void> {
+    await Promise.all([
+      saveSchedule(),
+      saveQueries(mainPersister, query => !isScheduleQuery(query)),
+    ]);
+  }
+
   async function clearCache(): Promise<void> {
     queryClient.clear();
-    await persister.removeClient();
+    await Promise.all([
+      mainPersister.removeClient(),
+      schedulePersister.removeClient(),
+    ]);
   }
 
   return {
     queryClient,
-    queries: createQueries(api),
+    queries,
     restoreCache,
+    saveSchedule,
     saveCache,
     clearCache,
   };

@@ -3,3 +3,7 @@ export { readEditedData, type EditedData } from './editedData';
 export { createEditQueue, type EditQueue } from './editQueue';
 export { overlayItemEdits, overlayPrefsEdits } from './overlay';
 export { replayEdits } from './replayEdits';
+export {
+  readUnscheduledChanges,
+  type UnscheduledChanges,
+} from './unscheduledChanges';

@@ -1,7 +1,12 @@
-import type { AlertPrefs, ItemChanges, WatchItem } from '../../types';
+import type {
+  AlertPrefs,
+  AlertPrefsChanges,
+  ItemChanges,
+  WatchItem,
+} from '../../types';
 import type { Edit } from './edit';
 
-function mergeChangesByItemId(edits: Edit[]): Map<string, ItemChanges> {
+export function mergeChangesByItemId(edits: Edit[]): Map<string, ItemChanges> {
   const changesByItemId = new Map<string, ItemChanges>();
   for (const edit of edits) {
     if (edit.type === 'prefs') {
@@ -15,6 +20,12 @@ function mergeChangesByItemId(edits: Edit[]): Map<string, ItemChanges> {
     }
   }
   return changesByItemId;
+}
+
+export function mergePrefsChanges(edits: Edit[]): AlertPrefsChanges {
+  return edits
+    .filter(edit => edit.type === 'prefs')
+    .reduce((changes, edit) => ({ ...changes, ...edit.changes }), {});
 }
 
 function applyItemChanges(item: WatchItem, changes: ItemChanges): WatchItem {
@@ -40,10 +51,5 @@ export function overlayPrefsEdits(
   prefs: AlertPrefs,
   edits: Edit[],
 ): AlertPrefs {
-  return edits
-    .filter(edit => edit.type === 'prefs')
-    .reduce(
-      (editedPrefs, edit) => ({ ...editedPrefs, ...edit.changes }),
-      prefs,
-    );
+  return { ...prefs, ...mergePrefsChanges(edits) };
 }

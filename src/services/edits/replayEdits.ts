@@ -36,11 +36,19 @@ function sendEdit(api: Api, edit: QueuedEdit): Promise<unknown> {
   }
 }
 
-/** Keeps an acknowledged edit visible between its removal from the queue and the next fetch. */
+/** Keeps an acknowledged edit in effect between its removal from the queue and the next fetch. */
 function applyEditToCache(
   { queryClient, queries }: ServerCache,
   edit: QueuedEdit,
 ): void {
+  queryClient.setQueryData(
+    queries.localSchedule.queryKey,
+    schedule =>
+      schedule && {
+        ...schedule,
+        laterEdits: [...(schedule.laterEdits ?? []), edit],
+      },
+  );
   if (edit.type === 'prefs') {
     queryClient.setQueryData(
       queries.prefs.queryKey,
@@ -79,6 +87,7 @@ export async function replayEdits({
     try {
       await sendEdit(api, edit);
       applyEditToCache(cache, edit);
+      await cache.saveSchedule();
     } catch (error) {
       // A 401 has ended the session, so no user remains to notify.
       if (!isPermanentError(error) || isInvalidSessionError(error)) {

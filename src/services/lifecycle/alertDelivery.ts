@@ -1,19 +1,23 @@
 import type { ScheduledAlert } from '../../types';
 import type { AlertEvent } from '../adapters';
-import { hasEnded } from '../alerts';
+import { correctTimeLeft, hasEnded } from '../alerts';
 import { ignoreApiError, type Api } from '../api';
 import { PUBLISHED_STATUSES } from '../cache';
 import type { Services } from '../composeServices';
 
-function getItemStatus({ cache, clock }: Services, watchItemId: string) {
+/** Call this after a refresh: it is false when the watchlist request has failed. */
+function isItemInactive(
+  { cache, clock }: Services,
+  watchItemId: string,
+): boolean {
   const watchlist = cache.queryClient.getQueryState(
     cache.queries.watchlist.queryKey,
   );
-  const item = watchlist?.data?.items.find(({ id }) => id === watchItemId);
-  if (item) {
-    return hasEnded(item, clock.getCurrentTimeMs()) ? 'ended' : 'active';
+  if (watchlist?.status !== 'success') {
+    return false;
   }
-  return watchlist?.status === 'success' ? 'absent' : 'unknown';
+  const item = watchlist.data?.items.find(({ id }) => id === watchItemId);
+  return !item || hasEnded(item, clock.getCurrentTimeMs());
 }
 
 /** Reads the pending list first, so that an alert sent between the two requests is still found. */
@@ -29,12 +33,17 @@ async function fetchAlert(
 }
 
 async function refreshAlertText(
-  { adapters, api }: Services,
+  { adapters, api, clock }: Services,
   alertId: string,
+  endTime: string | null,
 ): Promise<void> {
   const alert = await fetchAlert(api, alertId);
   if (alert) {
-    await adapters.pushGateway.updateDisplayedAlert(alert);
+    await adapters.pushGateway.updateDisplayedAlert(
+      endTime
+        ? correctTimeLeft(alert, endTime, clock.getCurrentTimeMs())
+        : alert,
+    );
   }
 }
 
@@ -52,15 +61,18 @@ export async function handleAlertDelivery(
     return;
   }
 
-  if (getItemStatus(services, watchItemId) === 'ended') {
+  // The cached item can be older than the trigger, and so predate an extension.
+  const endTime =
+    services.alertReconciler.findShownAlert(alertId)?.endTime ?? null;
+  if (hasEnded({ endTime }, services.clock.getCurrentTimeMs())) {
     await pushGateway.removeDisplayedAlert(alertId);
   }
   await Promise.all([
-    refreshAlertText(services, alertId).catch(ignoreApiError),
+    refreshAlertText(services, alertId, endTime).catch(ignoreApiError),
     services.refreshDeviceState(),
+    services.pollDueAlerts(),
   ]);
-  // Only a list that was just fetched shows that an item has gone.
-  if (getItemStatus(services, watchItemId) === 'absent') {
+  if (isItemInactive(services, watchItemId)) {
     await pushGateway.removeDisplayedAlert(alertId);
   }
 }

@@ -44,7 +44,7 @@ interface Dependencies {
 export function createMarketplaceLinking({
   adapters,
   api,
-  cache: { queryClient, queries },
+  cache: { queryClient, queries, saveCache },
   persistence,
   refresher,
   reportError,
@@ -158,7 +158,7 @@ export function createMarketplaceLinking({
       queries.localSchedule.queryKey,
       schedule => schedule && { ...schedule, alerts: [] },
     );
-    await systemDisplays.clearDisplays();
+    await Promise.all([systemDisplays.clearDisplays(), saveCache()]);
     await refresher.refreshTopics(UPDATE_TOPICS);
   }
 

@@ -30,9 +30,17 @@ export function fetchTopics(
   }
   if (topics.has('alerts')) {
     requests.push(
-      queryClient.query(queries.publishedAlerts),
       queryClient.invalidateQueries({ queryKey: ALERT_LISTS_QUERY_KEY }),
     );
   }
   return requests;
+}
+
+export function fetchPublishedAlerts({
+  queryClient,
+  queries,
+}: ServerCache): Promise<unknown> {
+  const { queryKey } = queries.publishedAlerts;
+  queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+  return queryClient.query(queries.publishedAlerts);
 }

@@ -1,2 +1,3 @@
-export { fetchTopics } from './fetchTopics';
+export { createDueAlertPoller } from './dueAlertPoller';
+export { fetchPublishedAlerts, fetchTopics } from './fetchTopics';
 export { createRefresher, type Refresher } from './refresher';

@@ -6,12 +6,13 @@ import type { RegionalSettingsTracker, SystemDisplays } from '../device';
 import { replayEdits, type EditQueue } from '../edits';
 import {
   createBackoff,
+  type Backoff,
   type ErrorReporter,
   type ForegroundStore,
   type UserNotices,
 } from '../runtime';
 import type { SessionState } from '../session';
-import { fetchTopics } from './fetchTopics';
+import { fetchPublishedAlerts, fetchTopics } from './fetchTopics';
 
 interface Dependencies {
   alertReconciler: AlertReconciler;
@@ -55,13 +56,16 @@ export function createRefresher(dependencies: Dependencies) {
   } = dependencies;
   const requestRefresh = coalesceCalls(() => runRefresh().catch(reportError));
   const backoff = createBackoff(requestRefresh);
+  // Published alerts are fetched independently, so that no slow request delays them.
+  const refreshPublishedAlerts = coalesceCalls(runAlertRefresh);
+  const alertBackoff = createBackoff(refreshPublishedAlerts);
   let staleTopics = new Set<UpdateTopic>();
 
   function markTopicsStale(topics: Iterable<UpdateTopic>): void {
     staleTopics = new Set([...staleTopics, ...topics]);
   }
 
-  function handleErrors(errors: unknown[]): void {
+  function handleErrors(errors: unknown[], { scheduleRetry }: Backoff): void {
     let retryAfterMs = 0;
     for (const error of errors) {
       if (error instanceof ApiError) {
@@ -71,8 +75,30 @@ export function createRefresher(dependencies: Dependencies) {
       }
     }
     if (foregroundStore.getState().isForeground) {
-      backoff.scheduleRetry(retryAfterMs);
+      scheduleRetry(retryAfterMs);
     }
+  }
+
+  async function runAlertRefresh(): Promise<void> {
+    if (!sessionState.isSignedIn()) {
+      return;
+    }
+    const sessionSignal = credentials.getSessionSignal();
+    try {
+      await fetchPublishedAlerts(cache);
+      alertBackoff.cancelRetry();
+      await alertReconciler.reconcilePublishedAlerts();
+    } catch (error) {
+      if (!sessionSignal.aborted) {
+        handleErrors([error], alertBackoff);
+      }
+    }
+  }
+
+  /** Saves first, because the next process resets the triggers to the stored schedule. */
+  async function handleScheduleFetched(): Promise<void> {
+    await cache.saveSchedule();
+    await alertReconciler.reconcileTriggers();
   }
 
   async function runRefresh(): Promise<void> {
@@ -93,7 +119,7 @@ export function createRefresher(dependencies: Dependencies) {
 
     // The OS can suspend a background process before the slowest response, so the refill goes first.
     const readErrors = await collectErrors(
-      fetchTopics(cache, topics, alertReconciler.reconcileTriggers),
+      fetchTopics(cache, topics, handleScheduleFetched),
     );
     if (sessionSignal.aborted) {
       return;
@@ -102,7 +128,7 @@ export function createRefresher(dependencies: Dependencies) {
     const errors = [...writeErrors, ...readErrors];
     if (errors.length > 0) {
       markTopicsStale(topics);
-      handleErrors(errors);
+      handleErrors(errors, backoff);
     } else {
       backoff.cancelRetry();
     }
@@ -113,10 +139,23 @@ export function createRefresher(dependencies: Dependencies) {
   }
 
   /** Never rejects. In the foreground, a refresh that failed is retried with backoff. */
-  function refreshTopics(topics: readonly UpdateTopic[]): Promise<void> {
+  async function refreshTopics(topics: readonly UpdateTopic[]): Promise<void> {
     markTopicsStale(topics);
-    return requestRefresh();
+    await Promise.all([
+      requestRefresh(),
+      topics.includes('alerts') && refreshPublishedAlerts(),
+    ]);
   }
 
-  return { refreshTopics, ...backoff };
+  function cancelRetry(): void {
+    backoff.cancelRetry();
+    alertBackoff.cancelRetry();
+  }
+
+  return {
+    refreshTopics,
+    refreshPublishedAlerts,
+    scheduleRetry: backoff.scheduleRetry,
+    cancelRetry,
+  };
 }

@@ -6,5 +6,5 @@ export {
 } from './errorReporter';
 export { createForegroundStore, type ForegroundStore } from './foregroundStore';
 export { createServerClock, type ServerClock } from './serverClock';
-export { createBackoff, createTimer } from './timers';
+export { createBackoff, createTimer, type Backoff } from './timers';
 export { createUserNotices, type UserNotices } from './userNotices';

@@ -19,6 +19,8 @@ export function createTimer(callback: () => void) {
   return { start, cancel };
 }
 
+export type Backoff = ReturnType<typeof createBackoff>;
+
 /** Exponential backoff with jitter, so that phones do not all return at once after an outage. */
 export function createBackoff(retryOperation: () => void) {
   const timer = createTimer(retryOperation);

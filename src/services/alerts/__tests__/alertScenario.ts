@@ -3,6 +3,7 @@ import {
   createLocalAlert,
   createTestServices,
   createWatchItem,
+  getTimeFromStart,
   type TestOptions,
 } from '../../../../test/headless';
 
@@ -12,6 +13,13 @@ export const ITEM = createWatchItem({ id: 'item-1' });
 export const COUNTDOWN_ALERT = createLocalAlert({
   id: 'alert-1',
   watchItemId: 'item-1',
+});
+/** Fires at 01:18:00. */
+export const FINAL_ALERT = createLocalAlert({
+  id: 'alert-2',
+  watchItemId: 'item-1',
+  offsetMinutes: 2,
+  fireAt: getTimeFromStart({ minutes: 18 }),
 });
 
 export function parseTime(time: string): number {

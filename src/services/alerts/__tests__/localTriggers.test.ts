@@ -1,22 +1,16 @@
 import {
   advanceTime,
-  createLocalAlert,
-  getTimeFromStart,
+  createAlertPrefs,
   setAppState,
 } from '../../../../test/headless';
 import {
   advanceUntil,
   COUNTDOWN_ALERT,
+  FINAL_ALERT,
+  ITEM,
   parseTime,
   startAlertScenario,
 } from './alertScenario';
-
-const FINAL_ALERT = createLocalAlert({
-  id: 'alert-2',
-  watchItemId: 'item-1',
-  offsetMinutes: 2,
-  fireAt: getTimeFromStart({ minutes: 18 }),
-});
 
 describe('scheduling', () => {
   it('converts the trigger time to the device clock', async () => {
@@ -33,7 +27,7 @@ describe('scheduling', () => {
     ]);
   });
 
-  it('leaves an unchanged trigger alone', async () => {
+  it('does not reschedule an unchanged trigger', async () => {
     const { countScheduleCalls, services } = await startAlertScenario();
 
     await services.refreshDeviceState();
@@ -256,4 +250,74 @@ it('cancels the triggers of a muted item without waiting for a slow server', asy
   await advanceTime();
 
   expect(getScheduledIds()).toEqual([]);
+});
+
+describe('an offline start after the process was killed during a refresh', () => {
+  it('keeps a trigger that the refresh has added', async () => {
+    const { getScheduledIds, restartApp, server, services } =
+      await startAlertScenario();
+    server.data.localAlerts = [COUNTDOWN_ALERT, FINAL_ALERT];
+    server.delayRoute('GET /watchlist', 14_000);
+    services.refreshDeviceState();
+    await advanceTime();
+    server.isReachable = false;
+
+    await restartApp();
+
+    expect(getScheduledIds()).toEqual(['alert-1', 'alert-2']);
+  });
+
+  it('does not restore a trigger whose muting the server has acknowledged', async () => {
+    const { getScheduledIds, restartApp, server, services } =
+      await startAlertScenario();
+    server.delayRoute('GET /alerts/local-schedule', 14_000);
+    services.editQueue.editItem('item-1', { alertsEnabled: false });
+    await advanceTime();
+    server.isReachable = false;
+
+    await restartApp();
+
+    expect(getScheduledIds()).toEqual([]);
+  });
+});
+
+it('restores a trigger on an acknowledged Undo while the schedule request fails', async () => {
+  const { getScheduledIds, server, services } = await startAlertScenario();
+  server.failRoute('GET /alerts/local-schedule', { status: 500 });
+  services.editQueue.editItem('item-1', { alertsEnabled: false });
+  await advanceTime();
+
+  services.editQueue.editItem('item-1', { alertsEnabled: true });
+  await advanceTime();
+
+  expect(getScheduledIds()).toEqual(['alert-1']);
+});
+
+it('keeps the trigger of an item with its own offsets when a default offset is removed', async () => {
+  const { getScheduledIds, services, setOffline } = await startAlertScenario({
+    data: { items: [{ ...ITEM, offsetsMinutes: [15] }] },
+  });
+  await setOffline(true);
+
+  services.editQueue.editPrefs({ offsetsMinutes: [2] });
+  await advanceTime();
+
+  expect(getScheduledIds()).toEqual(['alert-1']);
+});
+
+it.each([
+  ['the item muted', { items: [{ ...ITEM, alertsEnabled: false }] }],
+  ['other offsets', { items: [{ ...ITEM, offsetsMinutes: [2] }] }],
+  ['all alerts off', { prefs: createAlertPrefs({ enabled: false }) }],
+])('follows a new schedule although an older cache has %s', async (_, data) => {
+  const { getScheduledIds, server, services } = await startAlertScenario({
+    data: { ...data, localAlerts: [] },
+  });
+  server.data.localAlerts = [COUNTDOWN_ALERT];
+  server.failRoute('GET /watchlist', { status: 500 });
+  server.failRoute('GET /prefs', { status: 500 });
+
+  await services.refreshDeviceState();
+
+  expect(getScheduledIds()).toEqual(['alert-1']);
 });

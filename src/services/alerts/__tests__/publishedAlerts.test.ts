@@ -1,4 +1,8 @@
-import { createAlert, getTimeFromStart } from '../../../../test/headless';
+import {
+  advanceTime,
+  createAlert,
+  getTimeFromStart,
+} from '../../../../test/headless';
 import {
   advanceUntil,
   COUNTDOWN_ALERT,
@@ -33,6 +37,28 @@ it('displays a sent alert on an update from the socket', async () => {
   const { getPresentedIds, markAlertSent } = await startAlertScenario();
 
   await markAlertSent(createSentAlert());
+
+  expect(getPresentedIds()).toEqual(['target-1']);
+});
+
+it('displays a sent alert while a slow refresh is running', async () => {
+  const { getPresentedIds, markAlertSent, server } = await startAlertScenario();
+  server.delayRoute('GET /watchlist', 14_000);
+  server.publishUpdate('watchlist');
+  await advanceTime(500);
+
+  await markAlertSent(createSentAlert());
+
+  expect(getPresentedIds()).toEqual(['target-1']);
+});
+
+it('retries a failed request for the sent alerts', async () => {
+  const { getPresentedIds, markAlertSent, server } = await startAlertScenario();
+  server.failRoute('GET /alerts', { status: 500 });
+  await markAlertSent(createSentAlert());
+
+  server.restoreRoute('GET /alerts');
+  await advanceTime(2000);
 
   expect(getPresentedIds()).toEqual(['target-1']);
 });

@@ -30,11 +30,9 @@ it.each([
     server.publishUpdate(topic);
     await advanceTime();
 
-    expect(server.requests.map(request => request.route)).toEqual([
-      'GET /alerts/local-schedule',
-      'GET /live-activities',
-      route,
-    ]);
+    expect(server.requests.map(request => request.route).sort()).toEqual(
+      ['GET /alerts/local-schedule', 'GET /live-activities', route].sort(),
+    );
   },
 );
 

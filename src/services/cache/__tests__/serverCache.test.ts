@@ -1,4 +1,6 @@
+import { dehydrate } from '@tanstack/react-query';
 import {
+  createLocalAlert,
   createTestServices,
   createWatchItem,
   getTimeFromStart,
@@ -63,6 +65,31 @@ it('discards a cache of another format version', async () => {
   );
 
   expect(getCachedItems(await restartApp())).toBeUndefined();
+});
+
+it('keeps a schedule that was stored under one key with the other responses', async () => {
+  const { adapters, restartApp, services, setOffline } =
+    await createTestServices({
+      data: { localAlerts: [createLocalAlert({ id: 'alert-1' })] },
+    });
+  await setOffline(true);
+  await chunkedStorage.removeItem('scheduleCache');
+  await chunkedStorage.setItem(
+    'queryCache',
+    JSON.stringify({
+      buster: '1',
+      timestamp: Date.now(),
+      clientState: dehydrate(services.cache.queryClient),
+    }),
+  );
+  await restartApp();
+  adapters.pushGateway.scheduledAlerts = [];
+
+  await restartApp();
+
+  expect(adapters.pushGateway.scheduledAlerts).toMatchObject([
+    { id: 'alert-1' },
+  ]);
 });
 
 it('sends the stored ETag after a restart', async () => {
