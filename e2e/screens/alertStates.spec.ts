@@ -66,8 +66,18 @@ test('history of undelivered alerts', async ({
 test.describe('without notification permission', () => {
   test.use({ notifications: 'denied' });
 
-  test('banner', async ({ app, captureState, user }) => {
+  test('Watchlist and Alerts say that notifications are blocked', async ({
+    app,
+    captureState,
+    ebay,
+    user,
+  }) => {
+    await ebay.watchItem(CHROME_ROOKIE);
     await app.signIn(user);
+    await captureState(
+      'watchlist-permission-denied',
+      'Notifications are blocked',
+    );
     await app.openTab('Alerts');
     await captureState('alerts-permission-denied', 'Open system settings');
   });

@@ -55,6 +55,33 @@ test('offline', async ({ app, captureState, phone }) => {
   await captureState('settings-offline', 'Sync now');
 });
 
+test('a gateway error shows the offline banner', async ({
+  app,
+  captureState,
+  phone,
+}) => {
+  await phone.runBackgroundTask();
+  await phone.failRequests('/**', 502);
+
+  await app.getAlertSwitch(CHROME_ROOKIE.title).click();
+  await captureState('watchlist-server-outage', '1 change will sync later');
+});
+
+test('an unreadable keychain shows a banner', async ({
+  captureState,
+  phone,
+}) => {
+  await phone.runBackgroundTask();
+  await phone.restartWithUnreadableKeychain();
+
+  await captureState(
+    'watchlist-keychain-unreadable',
+    'Prices and alerts aren’t updating',
+  );
+  // Removes the expected crash report, which would otherwise fail the test.
+  expect(phone.errors.splice(0)).toHaveLength(1);
+});
+
 test('eBay outage', async ({ app, captureState, ebay, server }) => {
   await ebay.failWatchlistCalls();
 

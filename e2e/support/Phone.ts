@@ -56,10 +56,24 @@ export class Phone {
     return resumeRequests;
   }
 
-  async failRequests(pathGlob: string) {
+  async failRequests(pathGlob: string, status = 500) {
     await this.page.route(API_URL + pathGlob, route =>
-      route.fulfill({ status: 500 }),
+      route.fulfill({ status }),
     );
+  }
+
+  /** Restarts the app with a session token that cannot be read. */
+  async restartWithUnreadableKeychain() {
+    await this.page.addInitScript(() => {
+      const { getItem } = Storage.prototype;
+      Storage.prototype.getItem = function (key) {
+        if (key === 'sessionToken') {
+          throw new Error('Keychain unavailable');
+        }
+        return getItem.call(this, key);
+      };
+    });
+    await this.page.reload();
   }
 
   /** Returns one entry for each time that an alert reached the user, oldest first. */

@@ -2,10 +2,10 @@ import History from 'lucide-react-native/icons/history';
 import {
   AlertStatusBanner,
   DefaultOffsetsSection,
-  ExactAlarmBanner,
   GeneralPrefsSection,
   GroupingSection,
   LockScreenSection,
+  PermissionBanner,
   QuietHoursSection,
 } from '../components/alerts';
 import {
@@ -74,12 +74,12 @@ export function AlertsScreen({ navigation }: TabScreenProps<'Alerts'>) {
           isSendingTest={isSending}
           onSendTest={sendTestAlert}
           onRequestPermission={requestPermissions}
-          onOpenSettings={openNotificationSettings}
         />
       )}
-      <ExactAlarmBanner
+      <PermissionBanner
         permissions={permissions}
-        onOpenSettings={openExactAlarmSettings}
+        onOpenNotificationSettings={openNotificationSettings}
+        onOpenExactAlarmSettings={openExactAlarmSettings}
       />
       <GeneralPrefsSection prefs={prefs} onChange={editPrefs} />
       <DefaultOffsetsSection prefs={prefs} onChange={editPrefs} />

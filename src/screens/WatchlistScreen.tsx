@@ -1,4 +1,4 @@
-import { ExactAlarmBanner, PermissionSheet } from '../components/alerts';
+import { PermissionBanner, PermissionSheet } from '../components/alerts';
 import { Screen } from '../components/common';
 import {
   EmptyWatchlistState,
@@ -37,7 +37,8 @@ export function WatchlistScreen({ navigation }: TabScreenProps<'Watchlist'>) {
   const link = useAccount().data?.marketplaceLink;
   const connection = useConnectionStatus();
   const { locale } = useRegionalSettings();
-  const { permissions, openExactAlarmSettings } = useAlertPermissions();
+  const { permissions, openNotificationSettings, openExactAlarmSettings } =
+    useAlertPermissions();
   const lastSyncAt = link?.lastSyncAt ?? null;
   const hasItems = Boolean(watchlist.data?.length);
 
@@ -122,9 +123,10 @@ export function WatchlistScreen({ navigation }: TabScreenProps<'Watchlist'>) {
               subject="These items"
               onReconnect={() => navigation.navigate('ConnectMarketplace')}
             />
-            <ExactAlarmBanner
+            <PermissionBanner
               permissions={permissions}
-              onOpenSettings={openExactAlarmSettings}
+              onOpenNotificationSettings={openNotificationSettings}
+              onOpenExactAlarmSettings={openExactAlarmSettings}
             />
             {hasItems && (
               <FilterBar

@@ -13,10 +13,9 @@ interface AlertStatusBannerProps {
   isSendingTest: boolean;
   onSendTest: () => void;
   onRequestPermission: () => void;
-  onOpenSettings: () => void;
 }
 
-/** Says whether alerts will arrive and, if not, what to do about it. */
+/** Says whether alerts will arrive. `PermissionBanner` covers the denied permissions. */
 export function AlertStatusBanner({
   permissions,
   areAlertsEnabled,
@@ -24,21 +23,11 @@ export function AlertStatusBanner({
   isSendingTest,
   onSendTest,
   onRequestPermission,
-  onOpenSettings,
 }: AlertStatusBannerProps) {
   const { formatTimeInSentence } = useDateFormats();
 
   if (permissions.notifications === 'denied') {
-    return (
-      <Banner
-        tone="danger"
-        icon={BellOff}
-        title="Notifications are blocked"
-        message="Alerts can’t reach you until you allow them"
-        action={{ label: 'Open system settings', onPress: onOpenSettings }}
-        actionPosition="below"
-      />
-    );
+    return null;
   }
   if (permissions.notifications === 'undetermined') {
     return (

@@ -1,12 +1,12 @@
 export { AlertHistoryRow } from './AlertHistoryRow';
 export { AlertStatusBanner } from './AlertStatusBanner';
 export { DefaultOffsetsSection } from './DefaultOffsetsSection';
-export { ExactAlarmBanner } from './ExactAlarmBanner';
 export { GeneralPrefsSection } from './GeneralPrefsSection';
 export { GroupingSection } from './GroupingSection';
 export { LockScreenSection } from './LockScreenSection';
 export { OffsetChips } from './OffsetChips';
 export { OffsetSheet } from './OffsetSheet';
+export { PermissionBanner } from './PermissionBanner';
 export { PermissionSheet } from './PermissionSheet';
 export { QuietHoursFields } from './QuietHoursFields';
 export { QuietHoursSection } from './QuietHoursSection';

@@ -1,18 +1,33 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../config';
 import { formatCount } from '../../utils';
 import { AppText } from './AppText';
+import { Banner } from './Banner';
 
 interface OfflineBannerProps {
   isOffline: boolean;
+  isTokenUnreadable: boolean;
   pendingEditCount: number;
 }
 
+/** Shown while the app cannot exchange data with the server. */
 export function OfflineBanner({
   isOffline,
+  isTokenUnreadable,
   pendingEditCount,
 }: OfflineBannerProps) {
+  if (isTokenUnreadable) {
+    return (
+      <Banner
+        tone="warning"
+        icon={KeyRound}
+        title="Prices and alerts aren’t updating"
+        message="Your phone couldn’t read your sign-in. Restart it, or sign out and in again."
+      />
+    );
+  }
   if (!isOffline) {
     return null;
   }

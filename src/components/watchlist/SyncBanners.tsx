@@ -1,11 +1,12 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ConnectionStatus } from '../../hooks/data';
 import type { MarketplaceLink } from '../../types';
 import { Banner, OfflineBanner } from '../common';
 
 interface SyncBannersProps {
   link: MarketplaceLink | null | undefined;
-  connection: { isOffline: boolean; pendingEditCount: number };
+  connection: ConnectionStatus;
   /** The subject of "… may be out of date". */
   subject: string;
   onReconnect: () => void;

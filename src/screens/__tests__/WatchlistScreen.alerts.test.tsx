@@ -132,13 +132,35 @@ describe('the permission request', () => {
     expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
     expect(getPermissionCalls(app)).toEqual([]);
   });
-
-  it('leaves a banner that opens the settings while exact alarms are denied', async () => {
-    const app = await renderApp(createPermissionOptions('granted', false));
-
-    await pressButton('Allow');
-
-    expect(screen.getByText('Alerts may arrive late')).toBeOnTheScreen();
-    expect(getPermissionCalls(app)).toEqual(['openExactAlarmSettings']);
-  });
 });
+
+describe.each([
+  ['granted', 'Alerts may arrive late', 'Allow', 'openExactAlarmSettings'],
+  [
+    'denied',
+    'Notifications are blocked',
+    'Open system settings',
+    'openNotificationSettings',
+  ],
+] as const)(
+  'without exact alarms and with notifications %s',
+  (notifications, bannerTitle, buttonName, expectedCall) => {
+    it(`shows only the banner "${bannerTitle}"`, async () => {
+      await renderApp(createPermissionOptions(notifications, false));
+
+      expect(screen.getByText(/arrive late|are blocked/)).toHaveTextContent(
+        bannerTitle,
+      );
+    });
+
+    it(`opens the settings with "${buttonName}"`, async () => {
+      const app = await renderApp(
+        createPermissionOptions(notifications, false),
+      );
+
+      await pressButton(buttonName);
+
+      expect(getPermissionCalls(app)).toEqual([expectedCall]);
+    });
+  },
+);

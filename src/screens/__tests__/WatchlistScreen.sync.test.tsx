@@ -199,3 +199,31 @@ describe('the watchlist without items', () => {
     expect(screen.getByText('Card A')).toBeOnTheScreen();
   });
 });
+
+describe('the banner for an unreadable keychain', () => {
+  const BANNER_TITLE = 'Prices and alerts aren’t updating';
+
+  async function restartWithUnreadableToken() {
+    const { adapters, restartApp } = await renderWatchlist(ITEMS);
+    const readToken = jest
+      .spyOn(adapters.tokenStore, 'readToken')
+      .mockRejectedValue(new Error('Keychain unavailable'));
+    await restartApp();
+    return readToken;
+  }
+
+  it('appears when the token cannot be read', async () => {
+    await restartWithUnreadableToken();
+
+    expect(screen.getByText(BANNER_TITLE)).toBeOnTheScreen();
+  });
+
+  it('disappears when a retry reads the token', async () => {
+    const readToken = await restartWithUnreadableToken();
+
+    readToken.mockRestore();
+    await advanceTime(30_000);
+
+    expect(screen.queryByText(BANNER_TITLE)).toBeNull();
+  });
+});

@@ -3,6 +3,7 @@ import type { ApiSchemas } from '../../types';
 import { SECOND_MS } from '../../utils';
 
 const RETRYABLE_CLIENT_STATUSES = [408, 429];
+const GATEWAY_STATUSES = [502, 503, 504];
 
 /** Partial, because a proxy in front of the server answers with a body of its own. */
 export type ErrorBody = Partial<ApiSchemas['ValidationErrorResponse']> | null;
@@ -72,10 +73,14 @@ export function convertToApiError(error: AxiosError<ErrorBody>): ApiError {
     });
   }
 
+  // Without a `code`, these statuses come from a proxy that cannot reach the server.
+  const fallbackCode = GATEWAY_STATUSES.includes(response.status)
+    ? 'unreachable'
+    : 'unexpected_response';
   const retryAfterSeconds = Number(response.headers['retry-after']);
   return new ApiError({
     status: response.status,
-    code: response.data?.code ?? 'unexpected_response',
+    code: response.data?.code ?? fallbackCode,
     message:
       response.data?.message ??
       'Something went wrong on our side. Try again in a moment.',

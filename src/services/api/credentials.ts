@@ -1,3 +1,4 @@
+import { createStore } from 'zustand';
 import type { TokenStore } from '../adapters';
 
 export type Credentials = ReturnType<typeof createCredentials>;
@@ -7,10 +8,22 @@ export function createCredentials(tokenStore: TokenStore) {
   // Undefined until the keychain has been read, so that a failed read is repeated.
   let token: string | null | undefined;
   let abortController = new AbortController();
+  const store = createStore(() => ({ isTokenUnreadable: false }));
+
+  async function readStoredToken(): Promise<string | null> {
+    try {
+      const storedToken = await tokenStore.readToken();
+      store.setState({ isTokenUnreadable: false });
+      return storedToken;
+    } catch (error) {
+      store.setState({ isTokenUnreadable: token === undefined });
+      throw error;
+    }
+  }
 
   async function loadToken(): Promise<string | null> {
     if (token === undefined) {
-      const storedToken = await tokenStore.readToken();
+      const storedToken = await readStoredToken();
       // A sign-out during the read takes precedence.
       token = token === undefined ? storedToken : token;
     }
@@ -19,6 +32,7 @@ export function createCredentials(tokenStore: TokenStore) {
 
   function replaceToken(newToken: string | null): void {
     token = newToken;
+    store.setState({ isTokenUnreadable: false });
     abortController.abort();
     abortController = new AbortController();
   }
@@ -37,5 +51,5 @@ export function createCredentials(tokenStore: TokenStore) {
     return abortController.signal;
   }
 
-  return { loadToken, saveToken, clearToken, getSessionSignal };
+  return { store, loadToken, saveToken, clearToken, getSessionSignal };
 }

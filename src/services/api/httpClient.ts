@@ -54,8 +54,7 @@ export function createHttpClient({
     }
   }
 
-  function recordResponse(response: AxiosResponse, requestTimeMs: number) {
-    connectionStore.setState({ isOffline: false });
+  function recordServerTime(response: AxiosResponse, requestTimeMs: number) {
     const serverTime = response.headers['x-server-time'];
     if (typeof serverTime === 'string') {
       clock.recordServerTime(Date.parse(serverTime), requestTimeMs);
@@ -74,18 +73,19 @@ export function createHttpClient({
         ...config,
         headers: { ...config.headers, Authorization: authorization },
       });
-      recordResponse(response, requestTimeMs);
+      connectionStore.setState({ isOffline: false });
+      recordServerTime(response, requestTimeMs);
       return response;
     } catch (error) {
       if (!isAxiosError<ErrorBody>(error)) {
         throw error;
       }
       const apiError = convertToApiError(error);
-      if (error.response) {
-        recordResponse(error.response, requestTimeMs);
-      }
       if (apiError.code === 'unreachable') {
         connectionStore.setState({ isOffline: true });
+      } else if (error.response) {
+        connectionStore.setState({ isOffline: false });
+        recordServerTime(error.response, requestTimeMs);
       }
       throw apiError;
     }

@@ -30,8 +30,17 @@ export function sanitizeError(error: unknown): Error {
   return sanitizedError;
 }
 
+/** Reports each distinct error once per process, because a retry repeats a lasting fault. */
 export function createErrorReporter(
   crashReporter: CrashReporter,
 ): ErrorReporter {
-  return error => crashReporter.recordError(sanitizeError(error));
+  const reportedStacks = new Set<string | undefined>();
+
+  return error => {
+    const sanitizedError = sanitizeError(error);
+    if (!reportedStacks.has(sanitizedError.stack)) {
+      reportedStacks.add(sanitizedError.stack);
+      crashReporter.recordError(sanitizedError);
+    }
+  };
 }

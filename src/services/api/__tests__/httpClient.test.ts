@@ -67,13 +67,33 @@ describe('offline state', () => {
     expect(services.connectionStore.getState()).toEqual({ isOffline });
   });
 
-  it('begins when the phone loses its network', async () => {
+  it('begins when the network disconnects', async () => {
     const { services, setOffline } = await createTestServices();
 
     await setOffline(true);
 
     expect(services.connectionStore.getState()).toEqual({ isOffline: true });
   });
+
+  it.each([
+    [502, '<h1>Bad Gateway</h1>', true],
+    [503, { message: 'No healthy upstream' }, true],
+    [504, '', true],
+    [500, '', false],
+    [502, { code: 'marketplace_unavailable' }, false],
+  ])(
+    'after status %d with the body %j is %s',
+    async (status, body, isOffline) => {
+      const { server, services } = await createTestServices();
+      jest
+        .spyOn(server, 'handleRequest')
+        .mockReturnValue({ status, headers: {}, body });
+
+      await services.refreshDeviceState();
+
+      expect(services.connectionStore.getState()).toEqual({ isOffline });
+    },
+  );
 
   it('ends by itself when the server answers again', async () => {
     const { server, services } = await createTestServices();

@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { inspect } from 'node:util';
-import { createTestServices } from '../../../../test/headless';
+import { advanceTime, createTestServices } from '../../../../test/headless';
 import { sanitizeError } from '../errorReporter';
 
 describe('reportError with an axios error', () => {
@@ -35,6 +35,27 @@ describe('reportError with an axios error', () => {
 
     expect(report.message).toBe('AxiosError ERR_BAD_RESPONSE 500');
   });
+});
+
+it('reports an unreadable keychain once per process', async () => {
+  const { adapters, restartApp } = await createTestServices();
+  jest
+    .spyOn(adapters.tokenStore, 'readToken')
+    .mockRejectedValue(new Error('Keychain unavailable'));
+
+  await restartApp();
+  await advanceTime(60_000);
+
+  expect(adapters.crashReporter.errors).toHaveLength(1);
+});
+
+it('reports each of two different errors', async () => {
+  const { adapters, services } = await createTestServices();
+
+  services.reportError(new TypeError());
+  services.reportError(new RangeError());
+
+  expect(adapters.crashReporter.errors).toHaveLength(2);
 });
 
 describe('sanitizeError', () => {
