@@ -1,16 +1,14 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { useToast } from '../contexts';
-import { useSessionStatus, useUserNotices } from '../hooks/data';
+import { useSessionStatus } from '../hooks/data';
 import { LaunchScreen } from '../screens';
 import { navigationTheme } from './navigationTheme';
+import { NoticePresenter } from './NoticePresenter';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 import { useSignOutToast } from './useSignOutToast';
 
 export function RootNavigator() {
   const sessionStatus = useSessionStatus();
-  const { showToast } = useToast();
-  useUserNotices(message => showToast({ message }));
   useSignOutToast();
 
   if (sessionStatus === 'loading') {
@@ -24,6 +22,7 @@ export function RootNavigator() {
       ) : (
         <SignedOutNavigator />
       )}
+      <NoticePresenter />
     </NavigationContainer>
   );
 }

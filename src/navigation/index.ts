@@ -1,4 +1,5 @@
 export { navigationTheme } from './navigationTheme';
+export { NoticePresenter } from './NoticePresenter';
 export { RootNavigator } from './RootNavigator';
 export { SignedInNavigator } from './SignedInNavigator';
 export { SignedOutNavigator } from './SignedOutNavigator';

@@ -12,6 +12,8 @@ import {
 import { createSessionState } from './session';
 import { createPersistence } from './storage';
 
+const DEFAULT_QUIET_HOURS = { quietStart: '22:00', quietEnd: '07:00' };
+
 /** Creates the state, clock, API client and cache that the other services share. */
 export function createCoreServices(
   adapters: Adapters,
@@ -41,6 +43,11 @@ export function createCoreServices(
     connectionStore,
     credentials,
     foregroundStore: createForegroundStore(),
+    // The server stores no times while quiet hours are off.
+    lastQuietHoursStore: persistence.createUserStore(
+      'lastQuietHours',
+      DEFAULT_QUIET_HOURS,
+    ),
     notices: createUserNotices(persistence),
     persistence,
     regionalSettings: createRegionalSettingsTracker(

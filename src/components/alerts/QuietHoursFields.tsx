@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config';
@@ -29,6 +30,8 @@ export function QuietHoursFields({
 }: QuietHoursFieldsProps) {
   const { TimePicker } = useServices().adapters;
   const regionalSettings = useRegionalSettings();
+  // Android's picker is a system dialog, not a `ModalOverlay`.
+  const isScreenFocused = useIsFocused();
   const [editedField, setEditedField] = useState<keyof QuietHours | null>(null);
   const [errorMessage, setErrorMessage] = useState<string>();
 
@@ -61,7 +64,7 @@ export function QuietHoursFields({
         />
       </TileRow>
       <ErrorMessage message={errorMessage} />
-      {editedField && (
+      {editedField && isScreenFocused && (
         <TimePicker
           title={PICKER_TITLES[editedField]}
           initialTime={quietHours[editedField]}

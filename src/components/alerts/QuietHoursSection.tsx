@@ -1,14 +1,24 @@
 import Moon from 'lucide-react-native/icons/moon';
+import { useServices } from '../../contexts';
 import { Card, Section, SwitchRow } from '../common';
 import { QuietHoursFields } from './QuietHoursFields';
 import type { PrefsSectionProps } from './types';
 
-const INITIAL_QUIET_HOURS = { quietStart: '22:00', quietEnd: '07:00' };
 const NO_QUIET_HOURS = { quietStart: null, quietEnd: null };
 
 export function QuietHoursSection({ prefs, onChange }: PrefsSectionProps) {
+  const { lastQuietHoursStore } = useServices();
   const { quietStart, quietEnd } = prefs;
   const isEnabled = quietStart !== null && quietEnd !== null;
+
+  function handleToggle() {
+    if (isEnabled) {
+      lastQuietHoursStore.setState({ quietStart, quietEnd });
+      onChange(NO_QUIET_HOURS);
+    } else {
+      onChange(lastQuietHoursStore.getState());
+    }
+  }
 
   return (
     <Section title="Quiet hours">
@@ -18,9 +28,7 @@ export function QuietHoursSection({ prefs, onChange }: PrefsSectionProps) {
           title="Quiet hours"
           subtitle="Alerts in the last 5 minutes still arrive"
           value={isEnabled}
-          onValueChange={isOn =>
-            onChange(isOn ? INITIAL_QUIET_HOURS : NO_QUIET_HOURS)
-          }
+          onValueChange={handleToggle}
         />
         {isEnabled && (
           <QuietHoursFields

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import {
   KeyboardAvoidingView,
@@ -30,6 +31,8 @@ export function ModalOverlay({
   children,
 }: ModalOverlayProps) {
   const insets = useSafeAreaInsets();
+  // A modal would otherwise cover the screen that a pressed alert opens.
+  const isScreenFocused = useIsFocused();
   return (
     <Modal
       transparent
@@ -37,7 +40,7 @@ export function ModalOverlay({
       navigationBarTranslucent
       animationType="fade"
       aria-label={label}
-      visible={isVisible}
+      visible={isVisible && isScreenFocused}
       onRequestClose={onClose}
       onShow={onShow}
     >

@@ -34,6 +34,19 @@ function describeAlerts(
     : 'Custom reminders';
 }
 
+/** A changed target turns the item's alerts on. The edit includes that, so it also shows offline. */
+function buildTargetChanges(
+  item: WatchItem,
+  targetPrice: string | null,
+): ItemChanges {
+  const isChanged =
+    Number(targetPrice) !== Number(item.targetPrice) ||
+    item.targetCurrency !== item.currency;
+  return targetPrice !== null && isChanged
+    ? { targetPrice, alertsEnabled: true }
+    : { targetPrice };
+}
+
 export function ItemSettingsSection({
   item,
   prefs,
@@ -63,7 +76,9 @@ export function ItemSettingsSection({
       <TargetPriceRow
         item={item}
         locale={locale}
-        onChange={targetPrice => onChange({ targetPrice })}
+        onChange={targetPrice =>
+          onChange(buildTargetChanges(item, targetPrice))
+        }
       />
       {isAuction && (
         <SwitchRow

@@ -13,5 +13,4 @@ export { useRegionalSettings } from './useRegionalSettings';
 export { useRequestedItem } from './useRequestedItem';
 export { useServerData, type ServerData } from './useServerData';
 export { useSessionStatus } from './useSessionStatus';
-export { useUserNotices } from './useUserNotices';
 export { useWatchlist } from './useWatchlist';

@@ -136,3 +136,19 @@ describe('account that fails to load', () => {
     ).toBeVisible();
   });
 });
+
+test('hides an open sheet when a pressed alert opens Item Detail', async () => {
+  const { adapters } = await renderApp({ data: { items: [ITEM] } });
+  await openTab('Alerts');
+  await pressButton('Add a reminder');
+
+  await act(() =>
+    adapters.pushGateway.pressAlert({ id: 'alert-1', watchItemId: ITEM.id }),
+  );
+  await advanceTime();
+
+  // A modal is drawn above all screens, also when its own screen is hidden.
+  expect(
+    screen.queryByText('Add reminder', { includeHiddenElements: true }),
+  ).toBeNull();
+});

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { enterText, pressButton } from '../../../test';
+import { enterText, openTab, pressButton } from '../../../test';
 import { pressControl, renderAlertsTab } from './watchlistHelpers';
 
 const QUIET_HOURS = { quietStart: '22:00', quietEnd: '07:00' };
@@ -135,5 +135,17 @@ describe('quiet hours', () => {
       quietStart: null,
       quietEnd: null,
     });
+  });
+
+  it('restore the chosen times when switched on again after a restart', async () => {
+    const chosenTimes = { quietStart: '23:30', quietEnd: '06:15' };
+    const { restartApp, server } = await renderAlertsTab(chosenTimes);
+    await pressControl('switch', 'Quiet hours');
+    await restartApp();
+    await openTab('Alerts');
+
+    await pressControl('switch', 'Quiet hours');
+
+    expect(server.data.prefs).toMatchObject(chosenTimes);
   });
 });

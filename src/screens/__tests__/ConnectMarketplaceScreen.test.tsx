@@ -38,6 +38,16 @@ describe('first link', () => {
     expect(screen.getByText('Rookie card')).toBeOnTheScreen();
   });
 
+  test('ends on Watchlist when the link request times out but has succeeded', async () => {
+    const { server } = await renderUnlinkedApp();
+    server.delayRoute('POST /marketplace/link', 20_000);
+
+    await pressButton('Connect');
+    await advanceTime(16_000);
+
+    expect(screen.getByText('Rookie card')).toBeOnTheScreen();
+  });
+
   test('shows a progress bar during the first sync', async () => {
     const { server } = await renderUnlinkedApp();
     server.delayRoute('POST /sync', 5000);

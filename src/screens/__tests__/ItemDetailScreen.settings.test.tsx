@@ -42,7 +42,28 @@ describe('the target price', () => {
     },
   );
 
-  it('loses its error when the text changes', async () => {
+  it.each([
+    ['60', true],
+    ['50', false],
+    ['', false],
+  ])(
+    'changed offline from 50 to %j shows a muted item with alertsEnabled: %s',
+    async (text, checked) => {
+      const { setOffline } = await renderItemDetail({
+        ...TARGET,
+        alertsEnabled: false,
+      });
+      await setOffline(true);
+
+      await saveTarget(text);
+
+      expect(
+        screen.getByRole('switch', { name: 'Alerts', checked }),
+      ).toBeOnTheScreen();
+    },
+  );
+
+  it('clears its error when the text changes', async () => {
     await renderItemDetail();
     await saveTarget('-5');
 

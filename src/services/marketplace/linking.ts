@@ -121,6 +121,8 @@ export function createMarketplaceLinking({
       await runFirstSync();
     } catch (error) {
       setFailure('failed', error);
+      // The server can have created the link although its response did not arrive.
+      refresher.refreshTopics(['account']);
     }
   }
 

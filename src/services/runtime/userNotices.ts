@@ -15,12 +15,12 @@ export function createUserNotices(persistence: Persistence) {
     }
   }
 
-  /** Returns the waiting messages and empties the queue. */
-  function drainNotices(): string[] {
-    const { messages } = store.getState();
-    store.setState({ messages: [] });
-    return messages;
+  /** Removes and returns the oldest message. */
+  function dequeueNotice(): string | undefined {
+    const [message, ...messages] = store.getState().messages;
+    store.setState({ messages });
+    return message;
   }
 
-  return { store, publishNotice, drainNotices };
+  return { store, publishNotice, dequeueNotice };
 }

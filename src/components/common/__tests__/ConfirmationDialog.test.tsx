@@ -1,3 +1,4 @@
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import Trash from 'lucide-react-native/icons/trash';
 import { ConfirmationDialog } from '../ConfirmationDialog';
@@ -14,6 +15,7 @@ function renderDialog({ isLoading = false } = {}) {
       isLoading={isLoading}
       {...handlers}
     />,
+    { wrapper: NavigationContainer },
   );
   return handlers;
 }

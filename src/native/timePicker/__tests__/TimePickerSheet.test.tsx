@@ -1,4 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
+import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { TimePickerSheet } from '../TimePickerSheet';
 
@@ -6,7 +7,9 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 function renderSheet() {
   const callbacks = { onConfirm: jest.fn(), onCancel: jest.fn() };
-  render(<TimePickerSheet title="From" initialTime="22:00" {...callbacks} />);
+  render(<TimePickerSheet title="From" initialTime="22:00" {...callbacks} />, {
+    wrapper: NavigationContainer,
+  });
   return callbacks;
 }
 

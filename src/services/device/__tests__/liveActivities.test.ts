@@ -180,14 +180,14 @@ describe('a refusal by the OS', () => {
     await scenario.selectItem('item-1');
     return {
       ...scenario,
-      firstNotices: scenario.services.notices.drainNotices(),
+      firstNotice: scenario.services.notices.dequeueNotice(),
     };
   }
 
   it('publishes "Limit reached"', async () => {
-    const { firstNotices } = await refuseActivity();
+    const { firstNotice } = await refuseActivity();
 
-    expect(firstNotices).toEqual(['Limit reached']);
+    expect(firstNotice).toBe('Limit reached');
   });
 
   it('is not published again after a restart', async () => {
@@ -195,7 +195,7 @@ describe('a refusal by the OS', () => {
 
     const services = await restartApp();
 
-    expect(services.notices.drainNotices()).toEqual([]);
+    expect(services.notices.store.getState().messages).toEqual([]);
   });
 
   it('is not published again for the next auction', async () => {
@@ -203,7 +203,7 @@ describe('a refusal by the OS', () => {
 
     await selectItem('item-2');
 
-    expect(services.notices.drainNotices()).toEqual([]);
+    expect(services.notices.store.getState().messages).toEqual([]);
   });
 
   it.each(['item-1', 'item-2'])(
@@ -214,7 +214,9 @@ describe('a refusal by the OS', () => {
       services.editQueue.editItem(itemId, { pinned: true });
       await selectItem(itemId);
 
-      expect(services.notices.drainNotices()).toEqual(['Limit reached']);
+      expect(services.notices.store.getState().messages).toEqual([
+        'Limit reached',
+      ]);
     },
   );
 

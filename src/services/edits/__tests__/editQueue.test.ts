@@ -165,7 +165,9 @@ describe('a refusal', () => {
   ])('of %j publishes the notices %j', async (failure, expectedMessages) => {
     const { services } = await editWithFailure(failure);
 
-    expect(services.notices.drainNotices()).toEqual(expectedMessages);
+    expect(services.notices.store.getState().messages).toEqual(
+      expectedMessages,
+    );
   });
 
   it('does not hold back the later edits', async () => {
