@@ -2,5 +2,5 @@
 export { setAppState } from './appState';
 export { createTestServices, type TestOptions } from './createTestServices';
 export * from './factories';
-export { renderHookWithServices } from './renderWithServices';
+export { renderHookWithServices } from './renderHookWithServices';
 export { advanceTime, getTimeFromStart } from './time';

@@ -15,11 +15,17 @@ export {
   createMarketplaceLink,
   createWatchItem,
 } from './factories';
-export { enterText, openTab, pressButton } from './interactions';
-export { renderApp } from './renderApp';
 export {
-  renderHookWithServices,
-  renderWithServices,
-} from './renderWithServices';
+  enterText,
+  mockHardwareBack,
+  openTab,
+  pressButton,
+  pressControl,
+  pullToRefresh,
+} from './interactions';
+export { getListTexts } from './listTexts';
+export { createPermissionOptions, getPermissionCalls } from './permissions';
+export { renderAlertsTab, renderApp } from './renderApp';
+export { renderHookWithServices } from './renderHookWithServices';
 export { TestTimePicker } from './TestTimePicker';
 export { START_TIME_MS, advanceTime, getTimeFromStart } from './time';

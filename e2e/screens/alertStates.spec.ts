@@ -2,7 +2,11 @@ import { MINUTE_MS } from '../../src/utils/durations';
 import { test } from '../support/screenFixtures';
 import { BASKETBALL_STICKER, CHROME_ROOKIE } from './sampleListings';
 
-test('alert settings', async ({ app, captureState, user }) => {
+test('Alerts shows the result of each setting and of a test alert', async ({
+  app,
+  captureState,
+  user,
+}) => {
   await app.signIn(user);
   await app.openTab('Alerts');
 
@@ -24,7 +28,7 @@ test('alert settings', async ({ app, captureState, user }) => {
   await captureState('alerts-test-sent', 'Test alert sent');
 });
 
-test('history of a group', async ({
+test('Alert history marks the silent alerts of a group', async ({
   app,
   captureState,
   ebay,
@@ -46,7 +50,7 @@ test('history of a group', async ({
   await captureState('alert-history-group', 'Sent silently');
 });
 
-test('history of undelivered alerts', async ({
+test('Alert history marks undelivered alerts', async ({
   app,
   captureState,
   ebay,
@@ -86,7 +90,12 @@ test.describe('without notification permission', () => {
 test.describe('without exact alarms', () => {
   test.use({ platform: 'android', exactAlarms: 'denied' });
 
-  test('banner', async ({ app, captureState, ebay, user }) => {
+  test('Watchlist and Alerts say that alerts may arrive late', async ({
+    app,
+    captureState,
+    ebay,
+    user,
+  }) => {
     await ebay.watchItem(CHROME_ROOKIE);
     await app.signIn(user);
     await captureState('watchlist-exact-alarms-denied', CHROME_ROOKIE.title);

@@ -7,7 +7,12 @@ test.beforeEach(async ({ app, unlinkedUser }) => {
   await app.submitLogin('Sign in', unlinkedUser);
 });
 
-test('linking failures', async ({ app, captureState, ebay, phone }) => {
+test('Connect Marketplace explains each linking failure', async ({
+  app,
+  captureState,
+  ebay,
+  phone,
+}) => {
   const cancelledPage = await app.pressLinkButton('Connect');
   await cancelledPage.close();
   await captureState('connect-cancelled', 'Not connected yet');
@@ -27,7 +32,7 @@ test('linking failures', async ({ app, captureState, ebay, phone }) => {
   await captureState('connect-sync-failed', 'Almost there');
 });
 
-test('first sync and the permission request', async ({
+test('the permission request follows the first sync', async ({
   app,
   captureState,
   ebay,
@@ -46,7 +51,10 @@ test('first sync and the permission request', async ({
   await captureState('alerts-permission-undetermined', 'Notifications are off');
 });
 
-test('settings without a link', async ({ app, captureState }) => {
+test('the account settings open without a link', async ({
+  app,
+  captureState,
+}) => {
   await app.pressButton('Settings');
   await captureState('settings-unlinked', 'Delete account');
 });

@@ -8,7 +8,7 @@ import {
   UNBROKEN_TITLE,
 } from './sampleListings';
 
-test('unusual titles and the highest price', async ({
+test('unusual titles and the highest price fit the layout', async ({
   app,
   captureState,
   ebay,
@@ -32,7 +32,7 @@ test('unusual titles and the highest price', async ({
   }
 });
 
-test('outbid and fixed-price items', async ({
+test('outbid and fixed-price items show their status', async ({
   app,
   captureState,
   ebay,
@@ -52,7 +52,12 @@ test('outbid and fixed-price items', async ({
   await captureState('item-detail-fixed-price', 'Opens eBay');
 });
 
-test('target price', async ({ app, captureState, ebay, user }) => {
+test('the target price sheet validates its input', async ({
+  app,
+  captureState,
+  ebay,
+  user,
+}) => {
   const listing = await ebay.watchItem(PRIZM_AUTOGRAPH);
   await app.signIn(user);
   await app.openItem(listing);
@@ -66,7 +71,12 @@ test('target price', async ({ app, captureState, ebay, user }) => {
   await captureState('target-sheet-invalid', 'Enter a price greater than 0');
 });
 
-test('pin limit', async ({ app, captureState, ebay, user }) => {
+test('pinning beyond the maximum shows "Limit reached"', async ({
+  app,
+  captureState,
+  ebay,
+  user,
+}) => {
   const pinnedListing = await ebay.watchItem(BASKETBALL_STICKER);
   const listing = await ebay.watchItem(PRIZM_AUTOGRAPH);
   await app.signIn(user);
@@ -77,7 +87,7 @@ test('pin limit', async ({ app, captureState, ebay, user }) => {
   await captureState('item-detail-pin-limit', 'Limit reached');
 });
 
-test('listing that cannot be opened', async ({
+test('a listing that cannot be opened shows a message', async ({
   app,
   captureState,
   ebay,

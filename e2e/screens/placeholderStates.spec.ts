@@ -49,7 +49,7 @@ const DATA_SCREENS: DataScreen[] = [
 ];
 
 for (const { name, requestPathGlob, emptyText, openScreen } of DATA_SCREENS) {
-  test(`${name} without data`, async ({
+  test(`${name} shows its placeholders without data`, async ({
     app,
     captureState,
     page,
@@ -74,7 +74,14 @@ for (const { name, requestPathGlob, emptyText, openScreen } of DATA_SCREENS) {
   });
 }
 
-test('render error', async ({ app, captureState, ebay, page, phone, user }) => {
+test('a render error shows the error screen', async ({
+  app,
+  captureState,
+  ebay,
+  page,
+  phone,
+  user,
+}) => {
   const listing = await ebay.watchItem();
   await app.signIn(user);
   const malformedItem = { ...(await user.getItem(listing)), variation: {} };

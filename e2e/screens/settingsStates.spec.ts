@@ -5,7 +5,12 @@ test.beforeEach(async ({ app, user }) => {
   await app.openTab('Settings');
 });
 
-test('dialogs', async ({ app, captureState, page, phone }) => {
+test('unlink, sign-out and deletion ask for confirmation', async ({
+  app,
+  captureState,
+  page,
+  phone,
+}) => {
   await app.pressButton('Unlink');
   await captureState('dialog-unlink', 'Unlink eBay?');
   await app.pressDialogButton('Cancel');
@@ -21,7 +26,12 @@ test('dialogs', async ({ app, captureState, page, phone }) => {
   await captureState('dialog-delete-failed', page.getByRole('alert'));
 });
 
-test('feedback', async ({ app, captureState, page, phone }) => {
+test('the feedback form shows its errors, progress and success', async ({
+  app,
+  captureState,
+  page,
+  phone,
+}) => {
   const screenshot = await page.screenshot();
   await app.pressButton('Send feedback');
   await app.getField('Message').fill('Hello');

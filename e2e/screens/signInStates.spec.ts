@@ -1,6 +1,10 @@
 import { test } from '../support/screenFixtures';
 
-test('sign-up errors', async ({ app, captureState, unlinkedUser }) => {
+test('Sign up shows its errors inline', async ({
+  app,
+  captureState,
+  unlinkedUser,
+}) => {
   await app.pressButton('Create account');
   await app.submitLogin('Create account', {
     email: 'buyer@example',
@@ -11,7 +15,7 @@ test('sign-up errors', async ({ app, captureState, unlinkedUser }) => {
   await captureState('sign-up-email-taken', 'already exists');
 });
 
-test('sign-in errors and progress', async ({
+test('Sign in shows its errors and progress', async ({
   app,
   captureState,
   phone,
@@ -34,7 +38,7 @@ test('sign-in errors and progress', async ({
   await captureState('sign-in-submitting', app.getBusyButton());
 });
 
-test('wrong reset code', async ({ app, captureState }) => {
+test('a wrong reset code shows an error', async ({ app, captureState }) => {
   await app.pressButton('Sign in');
   await app.pressButton('Forgot password?');
   await app.getField('Email').fill('unknown@example.com');
@@ -43,7 +47,7 @@ test('wrong reset code', async ({ app, captureState }) => {
   await captureState('reset-code-wrong', 'That code is wrong');
 });
 
-test('account loading and failure', async ({
+test('loading the account shows its progress and failure', async ({
   app,
   captureState,
   page,

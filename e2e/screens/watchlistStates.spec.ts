@@ -18,7 +18,10 @@ test.beforeEach(async ({ app, ebay, user }) => {
   await app.signIn(user);
 });
 
-test('filters and search', async ({ app, captureState }) => {
+test('filters and search show matches or an empty state', async ({
+  app,
+  captureState,
+}) => {
   await app.selectOption('Fixed price');
   await captureState('watchlist-empty-filter', 'No fixed-price items');
   await app.selectOption('Ending <1h');
@@ -29,7 +32,10 @@ test('filters and search', async ({ app, captureState }) => {
   await captureState('watchlist-search-empty', 'No matches');
 });
 
-test('selection and bulk edit', async ({ app, captureState }) => {
+test('a bulk edit applies to the selected items', async ({
+  app,
+  captureState,
+}) => {
   await app.startSelection(CHROME_ROOKIE.title);
   await captureState('watchlist-selection', '1 selected');
   await app.pressButton('Select all');
@@ -40,7 +46,11 @@ test('selection and bulk edit', async ({ app, captureState }) => {
   await captureState('watchlist-undo', 'Alerts off for 4 items');
 });
 
-test('offline', async ({ app, captureState, phone }) => {
+test('each screen shows the offline banner without a network', async ({
+  app,
+  captureState,
+  phone,
+}) => {
   await phone.runBackgroundTask();
   await phone.enableAirplaneMode();
 
@@ -82,7 +92,12 @@ test('an unreadable keychain shows a banner', async ({
   expect(phone.errors.splice(0)).toHaveLength(1);
 });
 
-test('eBay outage', async ({ app, captureState, ebay, server }) => {
+test('an eBay outage marks items as out of date', async ({
+  app,
+  captureState,
+  ebay,
+  server,
+}) => {
   await ebay.failWatchlistCalls();
 
   await server.advanceClock(5 * MINUTE_MS);
@@ -98,7 +113,11 @@ test('eBay outage', async ({ app, captureState, ebay, server }) => {
   );
 });
 
-test('revoked link', async ({ app, captureState, ebay }) => {
+test('a revoked link asks the user to reconnect', async ({
+  app,
+  captureState,
+  ebay,
+}) => {
   await ebay.revokeAccess();
   await app.syncWatchlist();
 

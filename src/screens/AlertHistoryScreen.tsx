@@ -3,13 +3,15 @@ import { useMemo } from 'react';
 import { AlertHistoryRow } from '../components/alerts';
 import {
   EmptyState,
+  ListPlaceholder,
   OfflineBanner,
   Screen,
   ScreenHeader,
+  SectionedList,
 } from '../components/common';
-import { ListPlaceholder, SectionedList } from '../components/watchlist';
+import { useDateFormats } from '../hooks/common';
 import { useAlerts, useConnectionStatus } from '../hooks/data';
-import { useDateFormats, useOpenItem } from '../hooks/watchlist';
+import { useOpenItem } from '../hooks/watchlist';
 import type { RootStackScreenProps } from '../types';
 import { getAlertTimeMs, groupIntoSections } from '../utils';
 

@@ -10,11 +10,11 @@ import {
 } from '../components/alerts';
 import {
   IconButton,
+  ListPlaceholder,
   OfflineBanner,
   Screen,
   ScreenHeader,
 } from '../components/common';
-import { ListPlaceholder } from '../components/watchlist';
 import { useServices } from '../contexts';
 import { useNextAlertTime, useTestAlert } from '../hooks/alerts';
 import {

@@ -2,21 +2,20 @@ import Gavel from 'lucide-react-native/icons/gavel';
 import { useMemo } from 'react';
 import {
   EmptyState,
+  ListPlaceholder,
   OfflineBanner,
   Screen,
   ScreenHeader,
-} from '../components/common';
-import {
-  EndedItemRow,
-  ListPlaceholder,
   SectionedList,
-} from '../components/watchlist';
+} from '../components/common';
+import { EndedItemRow } from '../components/watchlist';
+import { useDateFormats } from '../hooks/common';
 import {
   useConnectionStatus,
   useEndedItems,
   useRegionalSettings,
 } from '../hooks/data';
-import { useDateFormats, useOpenItem } from '../hooks/watchlist';
+import { useOpenItem } from '../hooks/watchlist';
 import type { RootStackScreenProps } from '../types';
 import { getEndedTimeMs, groupIntoSections } from '../utils';
 

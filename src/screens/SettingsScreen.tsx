@@ -7,8 +7,8 @@ import {
 } from '../components/settings';
 import { useServices } from '../contexts';
 import { useAccountActions, useMarketplaceActions } from '../hooks/account';
+import { useDateFormats } from '../hooks/common';
 import { useAccount, useConnectionStatus, useWatchlist } from '../hooks/data';
-import { useDateFormats } from '../hooks/watchlist';
 import type { TabScreenProps } from '../types';
 
 export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {

@@ -1,12 +1,10 @@
 import { PermissionBanner, PermissionSheet } from '../components/alerts';
-import { Screen } from '../components/common';
+import { ListPlaceholder, Screen, SectionedList } from '../components/common';
 import {
   EmptyWatchlistState,
   FilterBar,
-  ListPlaceholder,
   NoResultsState,
   SearchBar,
-  SectionedList,
   SelectionActions,
   SelectionHeader,
   SyncBanners,

@@ -1,5 +1,3 @@
-export type Mutex = ReturnType<typeof createMutex>;
-
 /** Runs tasks one at a time, in the order of their submission. */
 export function createMutex() {
   let lastTask: Promise<void> = Promise.resolve();

@@ -1,4 +1,4 @@
-import { countCharacters } from './characters';
+import { countCharacters, removeInvisibleCharacters } from './characters';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const RESET_CODE_LENGTH = 6;
@@ -6,13 +6,12 @@ export const RESET_CODE_LENGTH = 6;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_EMAIL_LENGTH = 254;
 const EMAIL_PATTERN = /^[^\s@,;]+@[^\s@,;.]+(\.[^\s@,;.]+)+$/;
-const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 const BRACKETED_ADDRESS = /<([^<>]+)>/;
 const RESET_CODE_PATTERN = /\b\d{3}[\s-]?\d{3}\b/;
 
 /** Extracts the address from typed or pasted text, such as `Name <address>` or a `mailto:` link. */
 export function normalizeEmail(text: string): string {
-  const visibleText = text.normalize('NFKC').replace(INVISIBLE_CHARACTERS, '');
+  const visibleText = removeInvisibleCharacters(text.normalize('NFKC'));
   const address = BRACKETED_ADDRESS.exec(visibleText)?.[1] ?? visibleText;
   return address
     .trim()

@@ -84,7 +84,7 @@ export function formatDayAndTime(
 }
 
 /** For use inside a sentence: "8:46 PM" today, otherwise "yesterday, 9:12 PM". */
-export function formatSyncTime(
+export function formatTimeInSentence(
   timeMs: number,
   currentTimeMs: number,
   regionalSettings: RegionalSettings,

@@ -4,8 +4,7 @@ export const MAX_FEEDBACK_LENGTH = 2000;
 
 const MIN_FEEDBACK_LENGTH = 10;
 const MAX_SCREENSHOT_BYTES = 5 * 1024 * 1024;
-// The iOS image picker reports JPEG files as image/jpg.
-const SCREENSHOT_MIME_TYPES = ['image/png', 'image/jpeg', 'image/jpg'];
+const SCREENSHOT_MIME_TYPES = ['image/png', 'image/jpeg'];
 
 export function countFeedbackCharacters(message: string): number {
   return countCharacters(message.trim());

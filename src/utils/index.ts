@@ -1,6 +1,6 @@
 export { getAlertTimeMs } from './alertTime';
 export { countCharacters } from './characters';
-export { coalesceCalls, createMutex, type Mutex } from './concurrency';
+export { coalesceCalls, createMutex } from './concurrency';
 export { formatCount } from './count';
 export {
   formatCountdown,
@@ -19,8 +19,8 @@ export {
 export {
   formatDay,
   formatDayAndTime,
-  formatSyncTime,
   formatTime,
+  formatTimeInSentence,
   formatTimeOfDay,
 } from './dates';
 export { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './durations';

@@ -1,6 +1,6 @@
+import { removeInvisibleCharacters } from './characters';
 import { getNumberFormatter } from './formatters';
 
-const INVISIBLE_CHARACTERS = /[\u061c\u200b-\u200f\u202a-\u202e\ufeff]/g;
 const ARABIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 /** One group separator throughout. Inner groups may have two digits, as in India. */
@@ -18,9 +18,7 @@ export function getDecimalSeparator(locale: string): string {
 
 /** Maps the digits, spaces and punctuation of other keypads and of pasted text to ASCII. */
 export function normalizeNumberText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(INVISIBLE_CHARACTERS, '')
+  return removeInvisibleCharacters(text.normalize('NFKC'))
     .replace(ARABIC_DIGITS, digit => String(digit.charCodeAt(0) % 16))
     .replace(/\u066b/g, '.')
     .replace(/[\u066c\u2019]/g, "'")

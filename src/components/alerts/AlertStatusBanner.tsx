@@ -1,7 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useDateFormats } from '../../hooks/watchlist';
+import { useDateFormats } from '../../hooks/common';
 import type { AlertPermissions } from '../../services';
 import { Banner } from '../common';
 

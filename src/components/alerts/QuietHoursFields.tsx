@@ -5,8 +5,7 @@ import { spacing } from '../../config';
 import { useServices } from '../../contexts';
 import { useRegionalSettings } from '../../hooks/data';
 import { formatTimeOfDay } from '../../utils';
-import { ErrorMessage, Tile } from '../common';
-import { TileRow } from '../watchlist';
+import { ErrorMessage, Tile, TileRow } from '../common';
 
 const PICKER_TITLES = {
   quietStart: 'Quiet hours start',

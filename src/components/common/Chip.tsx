@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, opacities, radii, spacing, tones } from '../../config';
+import { colors, radii, spacing, tones } from '../../config';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import type { IconComponent } from './types';
@@ -14,7 +14,6 @@ interface ChipProps {
   icon?: IconComponent;
   trailingIcon?: IconComponent;
   isSelected?: boolean;
-  isDisabled?: boolean;
 }
 
 export function Chip({
@@ -25,7 +24,6 @@ export function Chip({
   icon: Icon,
   trailingIcon: TrailingIcon,
   isSelected = false,
-  isDisabled = false,
 }: ChipProps) {
   const tone = isSelected ? 'neutral' : 'muted';
   return (
@@ -33,16 +31,9 @@ export function Chip({
       role={role}
       aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
-      disabled={isDisabled}
       onPress={() => onPress()}
     >
-      <View
-        style={[
-          styles.chip,
-          isSelected && styles.selected,
-          isDisabled && styles.disabled,
-        ]}
-      >
+      <View style={[styles.chip, isSelected && styles.selected]}>
         {Icon && <Icon size={14} color={tones[tone].foreground} />}
         <AppText variant="chip" tone={tone}>
           {label}
@@ -72,5 +63,4 @@ const styles = StyleSheet.create({
     borderColor: colors.accentFill,
     backgroundColor: colors.accentFill,
   },
-  disabled: { opacity: opacities.disabled },
 });

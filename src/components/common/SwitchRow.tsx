@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-import { opacities } from '../../config';
 import { AppPressable } from './AppPressable';
 import { IconRow, type IconRowProps } from './IconRow';
 import { SwitchIndicator } from './SwitchIndicator';
@@ -10,14 +8,12 @@ interface SwitchRowProps extends Pick<
 > {
   value: boolean;
   onValueChange: (value: boolean) => void;
-  isDisabled?: boolean;
 }
 
 /** The whole row is the switch: one touch target, and one stop for a screen reader. */
 export function SwitchRow({
   value,
   onValueChange,
-  isDisabled = false,
   ...rowProps
 }: SwitchRowProps) {
   return (
@@ -26,15 +22,9 @@ export function SwitchRow({
       aria-label={rowProps.title}
       aria-checked={value}
       accessibilityHint={rowProps.subtitle}
-      disabled={isDisabled}
       onPress={() => onValueChange(!value)}
-      style={isDisabled && styles.disabled}
     >
       <IconRow {...rowProps} trailing={<SwitchIndicator isOn={value} />} />
     </AppPressable>
   );
 }
-
-const styles = StyleSheet.create({
-  disabled: { opacity: opacities.disabled },
-});

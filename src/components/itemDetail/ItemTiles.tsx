@@ -1,8 +1,7 @@
-import { useDateFormats } from '../../hooks/watchlist';
+import { useDateFormats } from '../../hooks/common';
 import type { WatchItem } from '../../types';
 import { getEndedTimeMs } from '../../utils';
-import { Tile } from '../common';
-import { TileRow } from '../watchlist';
+import { Tile, TileRow } from '../common';
 
 interface ItemTilesProps {
   item: WatchItem;

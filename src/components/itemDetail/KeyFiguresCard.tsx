@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config';
-import { useDateFormats } from '../../hooks/watchlist';
+import { useDateFormats } from '../../hooks/common';
 import type { WatchItem } from '../../types';
 import { describeShipping, formatMoney } from '../../utils';
 import { AppText, Card } from '../common';

@@ -1,6 +1,6 @@
 import History from 'lucide-react-native/icons/history';
 import Search from 'lucide-react-native/icons/search';
-import { useDateFormats } from '../../hooks/watchlist';
+import { useDateFormats } from '../../hooks/common';
 import { IconButton, ScreenHeader } from '../common';
 
 interface WatchlistHeaderProps {

@@ -1,5 +1,7 @@
 export { useAsyncAction } from './useAsyncAction';
 export { useConfirmedAction } from './useConfirmedAction';
+export { useDateFormats } from './useDateFormats';
 export { useDiscardConfirmation } from './useDiscardConfirmation';
 export { useErrorDescriber } from './useErrorDescriber';
+export { useListPosition } from './useListPosition';
 export { useSubmittableForm, type SubmittableForm } from './useSubmittableForm';

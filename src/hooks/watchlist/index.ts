@@ -1,9 +1,7 @@
 export { useAlertToggles } from './useAlertToggles';
 export { useCountdown } from './useCountdown';
-export { useDateFormats } from './useDateFormats';
 export { useHardwareBack } from './useHardwareBack';
 export { useItemSelection } from './useItemSelection';
-export { useListPosition } from './useListPosition';
 export { useOpenItem } from './useOpenItem';
 export { useOpenListing } from './useOpenListing';
 export { useWatchItem } from './useWatchItem';

@@ -22,7 +22,7 @@ async function removeOldestAlerts(): Promise<void> {
   const alerts = notifications.filter(({ android }) => !android?.groupSummary);
   const excessAlerts = alerts.slice(MAXIMUM_DISPLAYED_ALERT_COUNT);
 
-  // Android removes a summary's alerts with it, so only an empty group loses its summary.
+  // Android removes a summary's alerts with it, so only an empty group's summary is removed.
   const remainingGroupIds = alerts
     .slice(0, MAXIMUM_DISPLAYED_ALERT_COUNT)
     .map(({ android }) => android?.groupId);

@@ -4,7 +4,7 @@ import type { LocalAlert } from '../../services/adapters';
 
 /** Notifee rejects a timestamp that has passed by the time it is validated. */
 const MINIMUM_DELAY_MS = 1000;
-/** Doze rations other exact alarms. An alarm clock is exempt, but shows a status bar icon. */
+/** Doze rate-limits other exact alarms. An alarm clock is exempt, but shows a status bar icon. */
 const MAXIMUM_ALARM_CLOCK_OFFSET_MINUTES = 15;
 
 function selectAlarmType(

@@ -2,12 +2,13 @@ import { screen } from '@testing-library/react-native';
 import {
   createAlert,
   createWatchItem,
+  getListTexts,
   openTab,
   pressButton,
   renderApp,
 } from '../../../test';
 import type { ScheduledAlert } from '../../types';
-import { getListTexts, getRowQueries } from './watchlistHelpers';
+import { getRowQueries } from './watchlistHelpers';
 
 const ITEM = createWatchItem({ title: 'Chrome Rookie' });
 

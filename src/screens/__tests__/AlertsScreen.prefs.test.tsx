@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { enterText, openTab, pressButton } from '../../../test';
-import { pressControl, renderAlertsTab } from './watchlistHelpers';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressControl,
+  renderAlertsTab,
+} from '../../../test';
 
 const QUIET_HOURS = { quietStart: '22:00', quietEnd: '07:00' };
 

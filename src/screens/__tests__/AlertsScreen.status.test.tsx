@@ -2,15 +2,13 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   createAlert,
-  getTimeFromStart,
-  pressButton,
-  setAppState,
-} from '../../../test';
-import {
   createPermissionOptions,
   getPermissionCalls,
+  getTimeFromStart,
+  pressButton,
   renderAlertsTab,
-} from './watchlistHelpers';
+  setAppState,
+} from '../../../test';
 
 const PENDING_ALERTS = [{ seconds: 2 }, { minutes: 59 }].map(delay =>
   createAlert({ status: 'pending', fireAt: getTimeFromStart(delay) }),
@@ -99,7 +97,7 @@ describe('a missing permission', () => {
     expect(getPermissionCalls(app)).toEqual([method]);
   });
 
-  it('loses its banner after it was granted in the system settings', async () => {
+  it('shows no banner after it was granted in the system settings', async () => {
     const { adapters } = await renderAlertsTab(
       {},
       createPermissionOptions('denied'),

@@ -172,7 +172,7 @@ describe('reconnect', () => {
     expect(screen.queryByRole('button', { name: 'Reconnect' })).toBeNull();
   });
 
-  test('forgets a cancelled attempt when the user goes back', async () => {
+  test('resets a cancelled attempt when the user goes back', async () => {
     const { adapters } = await openReconnect();
     adapters.authBrowser.resultUrl = null;
     await pressButton('Connect');

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { createAlertPrefs, enterText, pressButton } from '../../../test';
-import { getRow, pressControl, renderItemDetail } from './watchlistHelpers';
+import {
+  createAlertPrefs,
+  enterText,
+  pressButton,
+  pressControl,
+} from '../../../test';
+import { getRow, renderItemDetail } from './watchlistHelpers';
 
 const TARGET_FIELD_LABEL = 'Alert me at or under (USD)';
 const TARGET = { targetPrice: '50.00', targetCurrency: 'USD' };

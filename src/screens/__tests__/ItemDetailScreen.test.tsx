@@ -6,17 +6,14 @@ import {
   createWatchItem,
   getTimeFromStart,
   pressButton,
+  type TestPhone,
 } from '../../../test';
-import {
-  renderItemDetail,
-  renderWatchlist,
-  type RenderedApp,
-} from './watchlistHelpers';
+import { renderItemDetail, renderWatchlist } from './watchlistHelpers';
 
 const LISTING_URL =
   'https://www.ebay.com/itm/110001?mkevt=1&mkcid=1&campid=5338000000';
 
-async function openItemLink({ adapters }: RenderedApp, itemId: string) {
+async function openItemLink({ adapters }: TestPhone, itemId: string) {
   await act(() =>
     adapters.linkHandler.openDeepLink(`goingtwice://item/${itemId}`),
   );

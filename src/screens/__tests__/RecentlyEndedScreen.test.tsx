@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { createWatchItem, pressButton, renderApp } from '../../../test';
+import {
+  createWatchItem,
+  getListTexts,
+  pressButton,
+  renderApp,
+} from '../../../test';
 import type { WatchItem } from '../../types';
-import { getListTexts, getRow } from './watchlistHelpers';
+import { getRow } from './watchlistHelpers';
 
 function createEndedItem(overrides: Partial<WatchItem>) {
   return createWatchItem({

@@ -184,7 +184,7 @@ describe('Delete account', () => {
     expect(server.data.account).toBeNull();
   });
 
-  test('returns to Welcome with a toast', async () => {
+  test('returns to Welcome', async () => {
     await openSettings();
 
     await confirmDeletion();
@@ -192,6 +192,13 @@ describe('Delete account', () => {
     expect(
       screen.getByRole('button', { name: 'Create account' }),
     ).toBeVisible();
+  });
+
+  test('confirms with a toast', async () => {
+    await openSettings();
+
+    await confirmDeletion();
+
     expect(screen.getByText('Your account was deleted')).toBeOnTheScreen();
   });
 

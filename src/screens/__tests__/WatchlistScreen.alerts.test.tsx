@@ -3,16 +3,13 @@ import {
   advanceTime,
   createAccount,
   createMarketplaceLink,
-  pressButton,
-  renderApp,
-} from '../../../test';
-import {
   createPermissionOptions,
   getPermissionCalls,
-  getRow,
+  pressButton,
   pressControl,
-  renderWatchlist,
-} from './watchlistHelpers';
+  renderApp,
+} from '../../../test';
+import { getRow, renderWatchlist } from './watchlistHelpers';
 
 const BELL_NAME = 'Alerts for Card A';
 
@@ -49,12 +46,19 @@ describe.each([
 });
 
 describe('after alerts were toggled', () => {
-  it('confirms with a haptic and a toast', async () => {
+  it('confirms with a haptic', async () => {
     const { adapters } = await renderWatchlist([{ title: 'Card A' }]);
 
     await pressControl('switch', BELL_NAME);
 
     expect(adapters.haptics.impactCount).toBe(1);
+  });
+
+  it('confirms with a toast', async () => {
+    await renderWatchlist([{ title: 'Card A' }]);
+
+    await pressControl('switch', BELL_NAME);
+
     expect(screen.getByText('Alerts off for this item')).toBeOnTheScreen();
   });
 

@@ -2,15 +2,13 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   enterText,
-  getTimeFromStart,
-  pressButton,
-} from '../../../test';
-import {
   getListTexts,
+  getTimeFromStart,
   mockHardwareBack,
+  pressButton,
   pressControl,
-  renderWatchlist,
-} from './watchlistHelpers';
+} from '../../../test';
+import { renderWatchlist } from './watchlistHelpers';
 
 const ITEMS = [
   { title: '2018 Chrome Rookie', endTime: getTimeFromStart({ minutes: 10 }) },

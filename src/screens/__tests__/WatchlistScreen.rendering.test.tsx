@@ -2,16 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   enterText,
+  getListTexts,
   getTimeFromStart,
   pressButton,
+  pressControl,
 } from '../../../test';
 import * as cardModule from '../../components/watchlist/WatchItemCard';
-import {
-  getListTexts,
-  getRow,
-  pressControl,
-  renderWatchlist,
-} from './watchlistHelpers';
+import { getRow, renderWatchlist } from './watchlistHelpers';
 
 const HIDDEN = { includeHiddenElements: true };
 const ITEMS = Array.from({ length: 4000 }, (_, index) => ({

@@ -1,11 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, getTimeFromStart } from '../../../test';
 import {
+  advanceTime,
   getListTexts,
-  getRowQueries,
+  getTimeFromStart,
   pressControl,
-  renderWatchlist,
-} from './watchlistHelpers';
+} from '../../../test';
+import { getRowQueries, renderWatchlist } from './watchlistHelpers';
 
 const HIDDEN = { includeHiddenElements: true };
 

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, enterText, pressButton } from '../../../test';
 import {
-  getRow,
+  advanceTime,
+  enterText,
   mockHardwareBack,
+  pressButton,
   pressControl,
-  renderWatchlist,
-} from './watchlistHelpers';
+} from '../../../test';
+import { getRow, renderWatchlist } from './watchlistHelpers';
 
 const ITEMS = [
   { id: 'item-1', title: 'Chrome Rookie', alertsEnabled: true },

@@ -4,15 +4,13 @@ import {
   createAccount,
   createMarketplaceLink,
   createWatchItem,
+  getListTexts,
   getTimeFromStart,
   pressButton,
-} from '../../../test';
-import {
-  getListTexts,
   pressControl,
   pullToRefresh,
-  renderWatchlist,
-} from './watchlistHelpers';
+} from '../../../test';
+import { renderWatchlist } from './watchlistHelpers';
 
 const ITEMS = [
   { title: 'Card A', endTime: getTimeFromStart({ minutes: 2 }) },

@@ -20,6 +20,5 @@ export {
   UPDATE_TOPICS,
   createUpdatesSocket,
   type UpdateTopic,
-  type UpdatesSocket,
 } from './updatesSocket';
 export { createWatchlistApi, type Watchlist } from './watchlistApi';

@@ -20,8 +20,6 @@ interface Dependencies {
   onSessionInvalid: () => void;
 }
 
-export type UpdatesSocket = ReturnType<typeof createUpdatesSocket>;
-
 /** Receives the topics to refetch. The server's first message on a connection lists all of them. */
 export function createUpdatesSocket({
   apiUrl,

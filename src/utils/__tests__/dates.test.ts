@@ -1,4 +1,8 @@
-import { formatDayAndTime, formatSyncTime, formatTimeOfDay } from '../dates';
+import {
+  formatDayAndTime,
+  formatTimeInSentence,
+  formatTimeOfDay,
+} from '../dates';
 
 const CHICAGO = {
   locale: 'en-US',
@@ -44,14 +48,18 @@ describe('formatDayAndTime', () => {
   });
 });
 
-describe('formatSyncTime', () => {
+describe('formatTimeInSentence', () => {
   it.each([
     ['2027-01-08T17:46:00Z', '11:46 AM'],
     ['2027-01-08T03:12:00Z', 'yesterday, 9:12 PM'],
     ['2027-01-05T03:12:00Z', 'Jan 4, 9:12 PM'],
   ])('formats %s as %s', (time, expected) => {
     expect(
-      formatSyncTime(Date.parse(time), FRIDAY_NOON_IN_CHICAGO_MS, CHICAGO),
+      formatTimeInSentence(
+        Date.parse(time),
+        FRIDAY_NOON_IN_CHICAGO_MS,
+        CHICAGO,
+      ),
     ).toBe(expected);
   });
 });

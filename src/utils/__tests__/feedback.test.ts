@@ -23,12 +23,9 @@ describe('getFeedbackMessageError', () => {
 });
 
 describe('getScreenshotError', () => {
-  test.each(['image/png', 'image/jpeg', 'image/jpg'])(
-    'accepts 5 MB of %s',
-    type => {
-      expect(getScreenshotError({ type, size: 5_242_880 })).toBeUndefined();
-    },
-  );
+  test.each(['image/png', 'image/jpeg'])('accepts 5 MB of %s', type => {
+    expect(getScreenshotError({ type, size: 5_242_880 })).toBeUndefined();
+  });
 
   test('rejects another image format', () => {
     expect(getScreenshotError({ type: 'image/gif', size: 1000 })).toBe(

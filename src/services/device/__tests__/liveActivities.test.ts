@@ -220,7 +220,7 @@ describe('a refusal by the OS', () => {
     },
   );
 
-  it('is followed by a start when the OS has room', async () => {
+  it('is followed by a start when the OS is below its activity limit', async () => {
     const { controller, getRunningItemIds, services } = await refuseActivity();
     controller.activityLimit = 1;
 

@@ -128,7 +128,7 @@ describe('a temporary failure', () => {
     },
   );
 
-  it('holds back the later edits', async () => {
+  it('blocks the later edits', async () => {
     const { server, services } = await editWithFailure({ status: 500 });
 
     services.editQueue.editPrefs({ enabled: false });
@@ -170,7 +170,7 @@ describe('a refusal', () => {
     );
   });
 
-  it('does not hold back the later edits', async () => {
+  it('does not block the later edits', async () => {
     const { server, services } = await createTestServices({ data });
 
     services.editQueue.editItem('deleted-item', { pinned: true });

@@ -135,8 +135,8 @@ describe('an authorization result that arrives as a deep link', () => {
   });
 });
 
-describe('unlinkAccount', () => {
-  it('clears alerts, widgets and live activities, also when the refresh fails', async () => {
+describe('unlinkAccount, also when the refresh fails,', () => {
+  async function unlinkWithFailingRefresh() {
     const { adapters, server, services } = await createTestServices({
       data: {
         items: [createWatchItem({ id: 'item-1' })],
@@ -153,9 +153,24 @@ describe('unlinkAccount', () => {
     }
 
     await services.marketplace.unlinkAccount();
+    return adapters;
+  }
 
-    expect(adapters.pushGateway.scheduledAlerts).toEqual([]);
-    expect(adapters.widgetStore.snapshot.auctions).toEqual([]);
-    expect(adapters.liveActivityController.activities).toEqual([]);
+  it('cancels the local alerts', async () => {
+    const { pushGateway } = await unlinkWithFailingRefresh();
+
+    expect(pushGateway.scheduledAlerts).toEqual([]);
+  });
+
+  it('clears the widgets', async () => {
+    const { widgetStore } = await unlinkWithFailingRefresh();
+
+    expect(widgetStore.snapshot.auctions).toEqual([]);
+  });
+
+  it('ends the live activities', async () => {
+    const { liveActivityController } = await unlinkWithFailingRefresh();
+
+    expect(liveActivityController.activities).toEqual([]);
   });
 });

@@ -3,7 +3,7 @@ import type { View, ViewProps } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { durationsMs } from '../../config';
 
-/** A cell that moves further was recycled for another item, and must not fly across the list. */
+/** A cell that moves further was recycled for another item, and is not animated. */
 const MAX_ANIMATED_INDEX_DISTANCE = 3;
 
 export const CellAnimationContext = createContext(false);

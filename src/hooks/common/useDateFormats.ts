@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import {
   formatDay,
   formatDayAndTime,
-  formatSyncTime,
+  formatTimeInSentence,
   formatTime,
   MINUTE_MS,
 } from '../../utils';
@@ -25,7 +25,7 @@ export function useDateFormats() {
       formatDayAndTime: (timeMs: number) =>
         formatDayAndTime(timeMs, currentTimeMs, settings),
       formatTimeInSentence: (timeMs: number) =>
-        formatSyncTime(timeMs, currentTimeMs, settings),
+        formatTimeInSentence(timeMs, currentTimeMs, settings),
     }),
     [currentTimeMs, settings],
   );

@@ -1,5 +1,5 @@
-import { render, renderHook } from '@testing-library/react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { renderHook } from '@testing-library/react-native';
+import type { ReactNode } from 'react';
 import { ServicesProvider } from '../src/contexts';
 import type { Services } from '../src/services';
 import { createTestServices, type TestOptions } from './createTestServices';
@@ -9,16 +9,6 @@ function createWrapper(services: Services) {
   return ({ children }: { children: ReactNode }) => (
     <ServicesProvider services={services}>{children}</ServicesProvider>
   );
-}
-
-export async function renderWithServices(
-  element: ReactElement,
-  options?: TestOptions,
-) {
-  const testServices = await createTestServices(options);
-  render(element, { wrapper: createWrapper(testServices.services) });
-  await advanceTime();
-  return testServices;
 }
 
 export async function renderHookWithServices<Result>(

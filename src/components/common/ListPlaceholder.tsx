@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { useAsyncAction } from '../../hooks/common';
-import { ErrorState } from '../common';
+import { ErrorState } from './ErrorState';
 import { ListSkeleton } from './ListSkeleton';
 
 interface ListPlaceholderProps extends PropsWithChildren {

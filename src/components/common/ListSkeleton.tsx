@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../config';
-import { Card, Skeleton } from '../common';
+import { Card } from './Card';
+import { Skeleton } from './Skeleton';
 
 const ROW_COUNT = 7;
 

@@ -3,10 +3,9 @@ import { useMemo, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors, spacing } from '../../config';
-import { useAsyncAction } from '../../hooks/common';
-import { useListPosition } from '../../hooks/watchlist';
+import { useAsyncAction, useListPosition } from '../../hooks/common';
 import type { ListSection } from '../../utils';
-import { AppText } from '../common';
+import { AppText } from './AppText';
 import { AnimatedCell, CellAnimationContext } from './AnimatedCell';
 
 /** A string is a section label. */
@@ -46,7 +45,7 @@ export function SectionedList<Item extends { id: string }>({
     () => sections.flatMap(({ label, items }) => [label, ...items]),
     [sections],
   );
-  // A scrolled list holds its visible rows still, which an animation would undo.
+  // A scrolled list maintains the position of its visible rows, which an animation would undo.
   const isAnimated = !useReducedMotion() && isAtTop;
 
   function renderEntry({ item: entry }: { item: ListEntry<Item> }) {

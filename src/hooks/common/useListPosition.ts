@@ -4,8 +4,8 @@ import { useRef, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 /**
- * FlashList holds the visible rows still when its data changes. That suits a scrolled list, but at
- * the top, or after `resetKey` changed, it would leave the new first rows out of view.
+ * FlashList maintains the position of the visible rows when its data changes. That suits a scrolled
+ * list, but at the top, or after `resetKey` changed, it would leave the new first rows out of view.
  */
 export function useListPosition<Entry>(resetKey: string | undefined) {
   const listRef = useRef<FlashListRef<Entry>>(null);
