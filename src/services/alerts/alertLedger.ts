@@ -1,4 +1,4 @@
-import type { LocalScheduleEntry } from '../../types';
+import type { LocalScheduleEntry, ScheduledAlert } from '../../types';
 import type { LocalAlert } from '../adapters';
 import type { Persistence } from '../storage';
 
@@ -9,8 +9,9 @@ const MAX_SHOWN_ALERT_COUNT = 1000;
 export interface AlertOccurrence {
   id: string;
   fireAt: string;
-  // A stored record can lack these three, and only a local trigger has an `endTime`.
-  kind?: Trigger['kind'];
+  // A stored record can lack these, and only a local trigger has an `endTime`.
+  kind?: ScheduledAlert['kind'];
+  status?: ScheduledAlert['status'];
   watchItemId?: string | null;
   endTime?: string;
 }
@@ -66,13 +67,14 @@ export function createAlertLedger(persistence: Persistence) {
     id,
     fireAt,
     kind,
+    status,
     watchItemId,
     endTime,
   }: AlertOccurrence): Promise<void> {
     await store.setState(({ shownAlerts }) => ({
       triggers: getTriggersExcept([id]),
       shownAlerts: [
-        { id, fireAt, kind, watchItemId, endTime },
+        { id, fireAt, kind, status, watchItemId, endTime },
         ...shownAlerts,
       ].slice(0, MAX_SHOWN_ALERT_COUNT),
     }));

@@ -68,10 +68,13 @@ export function createTriggerScheduler() {
       triggerTimeMs: clock.convertToDeviceTimeMs(entry.triggerAt),
     };
     const existingTrigger = ledger.findTrigger(entry.id);
+    const shownAlert = ledger.findShownAlert(entry.id);
 
     // After `fireAt`, a missing trigger is one that the alert's push has cancelled.
     const isPublished = Date.parse(entry.fireAt) <= clock.getCurrentTimeMs();
-    const isShown = ledger.findShownAlert(entry.id)?.fireAt === entry.fireAt;
+    // The server never moves a sent alert, so another `fireAt` of it is from an older schedule.
+    const isShown =
+      shownAlert?.status === 'sent' || shownAlert?.fireAt === entry.fireAt;
     const isFiring =
       existingTrigger?.fireAt === entry.fireAt && isTriggerDue(existingTrigger);
     const isUpToDate =

@@ -55,15 +55,13 @@ describe('without push, a countdown alert is presented once', () => {
     expect(await getFinalPresentedIds()).toEqual(['alert-1']);
   });
 
-  it('when a schedule that lists it arrives after it was displayed', async () => {
-    await advanceUntil('01:04:50');
-    scenario.server.delayRoute('GET /alerts/local-schedule', 1000);
-    scenario.services.refreshDeviceState();
-    await advanceTime();
-    scenario.server.restoreRoute('GET /alerts/local-schedule');
+  it('when it was sent earlier than the cached schedule says', async () => {
     scenario.server.failRoute('GET /alerts/local-schedule', { status: 500 });
 
-    await scenario.markAlertSent();
+    await scenario.markAlertSent({
+      ...COUNTDOWN_ALERT,
+      fireAt: getTimeFromStart(),
+    });
 
     expect(await getFinalPresentedIds()).toEqual(['alert-1']);
   });
