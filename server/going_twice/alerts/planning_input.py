@@ -58,13 +58,14 @@ async def load_planning_input(
         ALERTS_QUERY.where(is_planned, is_upcoming).with_for_update()
     )
     fired_rows = await session.exec(ALERTS_QUERY.where(is_planned, is_fired))
+    upcoming_alerts = [PlannedAlert._make(row) for row in upcoming_rows.all()]
     return PlanningInput(
         auctions=await _load_auctions(session, prefs, is_planned_item) if prefs.enabled else {},
         notices=[
-            *await _load_applicable_notices(session, is_planned & is_upcoming),
+            *await _load_applicable_notices(session, upcoming_alerts),
             *(new_notices if prefs.enabled else ()),
         ],
-        upcoming_alerts=[PlannedAlert._make(row) for row in upcoming_rows.all()],
+        upcoming_alerts=upcoming_alerts,
         fired_alerts=[PlannedAlert._make(row) for row in fired_rows.all()],
         quiet_hours=create_quiet_hours(prefs.quiet_start, prefs.quiet_end, user.timezone),
         current_time=current_time,
@@ -126,11 +127,14 @@ async def _load_auctions(
 
 
 async def _load_applicable_notices(
-    session: AsyncSession, condition: ColumnElement[bool]
+    session: AsyncSession, alerts: Sequence[PlannedAlert]
 ) -> list[AlertRequest]:
+    notice_ids = [alert.id for alert in alerts if alert.kind is not AlertKind.COUNTDOWN]
+    if not notice_ids:
+        return []
     rows = await session.exec(
         select(ScheduledAlert.watch_item_id, ScheduledAlert.kind, ScheduledAlert.nominal_fire_at)
         .select_from(ALERTS_WITH_ITEM_AND_PREFS)
-        .where(condition, ScheduledAlert.kind != AlertKind.COUNTDOWN, IS_ALERT_APPLICABLE)
+        .where(col(ScheduledAlert.id) == match_any_id(notice_ids), IS_ALERT_APPLICABLE)
     )
     return [AlertRequest(*row) for row in rows]

@@ -1,7 +1,7 @@
 """Sends due alerts. It holds no database connection during a push."""
 
 import asyncio
-from collections.abc import Sequence
+from collections.abc import Awaitable, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -107,7 +107,7 @@ class AlertDispatcher:
             for recipient in recipients
             if self._push_sender and recipient.session_id not in alert.delivered_session_ids
         }
-        results = await asyncio.gather(*attempts.values())
+        results = await _await_attempts(list(attempts.values()))
         return create_attempt_outcome(
             alert,
             text,
@@ -119,6 +119,11 @@ class AlertDispatcher:
             has_failed=PushResult.FAILED in results,
             current_time=self._clock.get_current_time(),
         )
+
+
+async def _await_attempts(attempts: Sequence[Awaitable[PushResult]]) -> list[PushResult]:
+    # Most users have one phone, and the task that `gather` creates is costly in a burst.
+    return [await attempts[0]] if len(attempts) == 1 else await asyncio.gather(*attempts)
 
 
 def _create_push(
