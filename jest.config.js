@@ -30,4 +30,6 @@ function createProject(platform) {
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   testTimeout: 30_000,
+  // A worker otherwise grows to over 2 GB.
+  workerIdleMemoryLimit: '700MB',
 };
