@@ -1,6 +1,8 @@
 """Serves an ASGI application with uvicorn."""
 
+import signal
 from socket import socket
+from types import FrameType
 
 import uvicorn
 from starlette.types import ASGIApp
@@ -9,6 +11,12 @@ from going_twice.shutdown import SHUTDOWN_TIMEOUT_SECONDS, capture_stop_signals
 
 # The app's only WebSocket message is its session token.
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+
+
+class GracefulServer(uvicorn.Server):
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        # uvicorn aborts on a second SIGINT, which a parent process causes by forwarding Ctrl-C.
+        super().handle_exit(signal.SIGTERM, frame)
 
 
 def create_server_config(app: ASGIApp, host: str, port: int) -> uvicorn.Config:
@@ -28,4 +36,4 @@ def create_server_config(app: ASGIApp, host: str, port: int) -> uvicorn.Config:
 async def serve_until_stopped(config: uvicorn.Config, sockets: list[socket] | None = None) -> None:
     # uvicorn raises the stop signal again after its shutdown, which would skip the caller's.
     capture_stop_signals()
-    await uvicorn.Server(config).serve(sockets)
+    await GracefulServer(config).serve(sockets)
