@@ -12,6 +12,8 @@ const TOAST_DURATION_MS = 4000;
 
 export interface ToastContent {
   message: string;
+  /** A second line that says what to do next. */
+  detail?: string;
   action?: { label: string; onPress: () => void };
 }
 
@@ -19,6 +21,8 @@ interface ToastControls {
   /** Replaces the toast that is showing, if any. */
   showToast: (toast: ToastContent) => void;
   hideToast: () => void;
+  /** Hides the toast only if it has an action. */
+  hideActionToast: () => void;
 }
 
 // Two contexts, so that showing a toast does not re-render the callers of useToast.
@@ -28,7 +32,12 @@ const CurrentToastContext = createContext<ToastContent | null>(null);
 export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<ToastContent | null>(null);
   const controls = useMemo(
-    () => ({ showToast: setToast, hideToast: () => setToast(null) }),
+    () => ({
+      showToast: setToast,
+      hideToast: () => setToast(null),
+      hideActionToast: () =>
+        setToast(current => (current?.action ? null : current)),
+    }),
     [],
   );
 
@@ -36,7 +45,9 @@ export function ToastProvider({ children }: PropsWithChildren) {
     if (!toast) {
       return;
     }
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    AccessibilityInfo.announceForAccessibility(
+      [toast.message, toast.detail].filter(Boolean).join('\n'),
+    );
     const timeoutId = setTimeout(() => setToast(null), TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [toast]);

@@ -20,9 +20,10 @@ export function NoticePresenter() {
     if (!isForeground || !hasNotices || currentToast) {
       return;
     }
-    const message = notices.dequeueNotice();
-    if (message) {
-      showToast({ message });
+    const notice = notices.dequeueNotice();
+    if (notice) {
+      const [message = '', detail] = notice.split('\n');
+      showToast({ message, detail });
     }
   }, [currentToast, hasNotices, isForeground, notices, showToast]);
 

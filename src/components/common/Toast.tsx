@@ -14,11 +14,12 @@ import type { LabeledAction } from './types';
 
 interface ToastProps {
   message: string;
+  detail?: string;
   action?: LabeledAction;
   onDismiss: () => void;
 }
 
-export function Toast({ message, action, onDismiss }: ToastProps) {
+export function Toast({ message, detail, action, onDismiss }: ToastProps) {
   function handleActionPress() {
     onDismiss();
     action?.onPress();
@@ -31,6 +32,11 @@ export function Toast({ message, action, onDismiss }: ToastProps) {
     >
       <View role="status" style={styles.message}>
         <AppText variant="label">{message}</AppText>
+        {detail !== undefined && (
+          <AppText variant="footnote" tone="muted">
+            {detail}
+          </AppText>
+        )}
       </View>
       {action && (
         <TextButton label={action.label} onPress={handleActionPress} />
@@ -57,5 +63,10 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, pointerEvents: 'none', paddingVertical: spacing.md },
+  message: {
+    flex: 1,
+    gap: 2,
+    pointerEvents: 'none',
+    paddingVertical: spacing.md,
+  },
 });

@@ -5,7 +5,10 @@ export function useOpenListing(): (listingUrl: string) => void {
   const { showToast } = useToast();
 
   function showError() {
-    showToast({ message: 'This listing cannot be opened.' });
+    showToast({
+      message: 'This listing cannot be opened.',
+      detail: 'Find it in your watchlist on eBay.',
+    });
   }
 
   return listingUrl => {

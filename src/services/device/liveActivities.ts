@@ -3,7 +3,12 @@ import type { Adapters, LiveActivityContent } from '../adapters';
 import { hasEnded } from '../alerts';
 import type { ServerCache } from '../cache';
 import { readEditedData, type EditQueue } from '../edits';
-import type { ForegroundStore, ServerClock, UserNotices } from '../runtime';
+import {
+  LIMIT_REACHED_NOTICE,
+  type ForegroundStore,
+  type ServerClock,
+  type UserNotices,
+} from '../runtime';
 import type { Persistence } from '../storage';
 import { convertToDeviceSeconds } from './widgetSnapshot';
 
@@ -61,7 +66,7 @@ export function createLiveActivities({
         itemId => previousItemIds.length === 0 || itemsById.get(itemId)?.pinned,
       );
     if (shouldNotify) {
-      notices.publishNotice('Limit reached');
+      notices.publishNotice(LIMIT_REACHED_NOTICE);
     }
     refusalStore.setState({ itemIds });
   }

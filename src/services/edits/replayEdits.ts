@@ -5,7 +5,7 @@ import {
   type ApiError,
 } from '../api';
 import type { ServerCache } from '../cache';
-import type { UserNotices } from '../runtime';
+import { LIMIT_REACHED_NOTICE, type UserNotices } from '../runtime';
 import type { QueuedEdit } from './edit';
 import type { EditQueue } from './editQueue';
 import { overlayItemEdits, overlayPrefsEdits } from './overlay';
@@ -68,7 +68,7 @@ function applyEditToCache(
 
 function describeRefusal(error: ApiError): string {
   if (error.code === 'pin_limit_reached') {
-    return error.message;
+    return LIMIT_REACHED_NOTICE;
   }
   const [fieldError] = Object.values(error.fieldErrors);
   return `A change wasn’t saved. ${fieldError ?? error.message}`;

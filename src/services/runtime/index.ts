@@ -7,4 +7,8 @@ export {
 export { createForegroundStore, type ForegroundStore } from './foregroundStore';
 export { createServerClock, type ServerClock } from './serverClock';
 export { createBackoff, createTimer, type Backoff } from './timers';
-export { createUserNotices, type UserNotices } from './userNotices';
+export {
+  createUserNotices,
+  LIMIT_REACHED_NOTICE,
+  type UserNotices,
+} from './userNotices';

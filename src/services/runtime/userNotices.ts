@@ -1,5 +1,9 @@
 import type { Persistence } from '../storage';
 
+/** Applies both to the user's maximum and to a refusal by the OS. */
+export const LIMIT_REACHED_NOTICE =
+  'Limit reached\nUnpin another item, or check your lock screen settings.';
+
 export type UserNotices = ReturnType<typeof createUserNotices>;
 
 /** Messages for the toast. They are stored, because a background task has no UI to show them. */
@@ -8,6 +12,7 @@ export function createUserNotices(persistence: Persistence) {
     messages: [],
   });
 
+  /** A second line in `message` becomes the toast's detail. */
   function publishNotice(message: string): void {
     const { messages } = store.getState();
     if (!messages.includes(message)) {

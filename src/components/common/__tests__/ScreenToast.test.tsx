@@ -58,6 +58,16 @@ test('announces the message to screen readers', async () => {
   );
 });
 
+test('announces the detail after the message', async () => {
+  const { showToast } = renderScreen();
+
+  await showToast({ message: 'Limit reached', detail: 'Unpin an item.' });
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Limit reached\nUnpin an item.',
+  );
+});
+
 test('runs the action on a press', async () => {
   const onPress = jest.fn();
   const { showToast } = renderScreen();

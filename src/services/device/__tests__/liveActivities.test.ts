@@ -5,6 +5,7 @@ import {
   createWatchItem,
   setAppState,
 } from '../../../../test/headless';
+import { LIMIT_REACHED_NOTICE } from '../../runtime';
 
 async function startScenario(platform = 'ios') {
   const app = await createTestServices({
@@ -187,7 +188,7 @@ describe('a refusal by the OS', () => {
   it('publishes "Limit reached"', async () => {
     const { firstNotice } = await refuseActivity();
 
-    expect(firstNotice).toBe('Limit reached');
+    expect(firstNotice).toBe(LIMIT_REACHED_NOTICE);
   });
 
   it('is not published again after a restart', async () => {
@@ -215,7 +216,7 @@ describe('a refusal by the OS', () => {
       await selectItem(itemId);
 
       expect(services.notices.store.getState().messages).toEqual([
-        'Limit reached',
+        LIMIT_REACHED_NOTICE,
       ]);
     },
   );

@@ -3,6 +3,7 @@ import {
   createTestServices,
   createWatchItem,
 } from '../../../../test/headless';
+import { LIMIT_REACHED_NOTICE } from '../../runtime';
 
 const ITEM_ROUTE = 'PATCH /items/{id}';
 const data = {
@@ -151,7 +152,7 @@ describe('a refusal', () => {
   it.each([
     [
       { status: 409, code: 'pin_limit_reached', message: 'Limit reached' },
-      ['Limit reached'],
+      [LIMIT_REACHED_NOTICE],
     ],
     [
       { status: 404, message: 'That item has gone.' },
