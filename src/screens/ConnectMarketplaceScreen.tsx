@@ -58,6 +58,7 @@ export function ConnectMarketplaceScreen({
       footer={
         <LinkActions
           status={status}
+          isReconnecting={Boolean(link)}
           onConnect={marketplace.linkAccount}
           onRetrySync={marketplace.runFirstSync}
           onSkipSync={marketplace.resetLinking}

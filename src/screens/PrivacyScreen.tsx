@@ -19,7 +19,7 @@ const PRIVACY_FACTS: Fact[] = [
     icon: Database,
     title: 'What we store',
     description:
-      'Your email, a hash of your password, your time zone and language, your watched items, alerts and settings, and feedback you send. Ended items are deleted after 7 days.',
+      'Your email, your time zone and language, your watched items, alerts and settings, and feedback you send. Your password is kept only in a scrambled form that we can’t read. Ended items are deleted after 7 days.',
   },
   {
     icon: LockKeyhole,
@@ -47,9 +47,9 @@ const PRIVACY_FACTS: Fact[] = [
   },
   {
     icon: Trash,
-    title: 'Leaving',
+    title: 'Deleting your account',
     description:
-      'Deleting your account erases what we store, at once. Feedback you sent stays in our support mailbox.',
+      'We erase what we store, at once. Feedback you sent stays in our support mailbox.',
   },
 ];
 

@@ -54,7 +54,6 @@ export function SignUpScreen({
       </AuthPrompt>
       <TextButton
         label="How we handle your data"
-        tone="muted"
         onPress={() => navigation.navigate('Privacy')}
         style={styles.privacy}
       />

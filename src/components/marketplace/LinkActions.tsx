@@ -3,6 +3,7 @@ import { Button, TextButton } from '../common';
 
 interface LinkActionsProps {
   status: LinkingState['status'];
+  isReconnecting: boolean;
   onConnect: () => void;
   onRetrySync: () => void;
   onSkipSync: () => void;
@@ -10,6 +11,7 @@ interface LinkActionsProps {
 
 export function LinkActions({
   status,
+  isReconnecting,
   onConnect,
   onRetrySync,
   onSkipSync,
@@ -19,7 +21,7 @@ export function LinkActions({
     case 'authorizing':
       return (
         <Button
-          label="Connect"
+          label={isReconnecting ? 'Reconnect' : 'Connect'}
           isLoading={status === 'authorizing'}
           onPress={onConnect}
         />

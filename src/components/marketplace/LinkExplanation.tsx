@@ -40,7 +40,7 @@ export function LinkExplanation({ previousUsername }: LinkExplanationProps) {
         <LinkSummary
           artworkState="unlinked"
           title="Reconnect eBay"
-          message={`Sign in as ${previousUsername}. With another account, you lose your targets and reminders.`}
+          message={`Sign in as ${previousUsername} to keep your targets and reminders. Using another account deletes them.`}
         />
       )}
       <FactList facts={LINK_FACTS} />

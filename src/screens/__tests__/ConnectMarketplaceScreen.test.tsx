@@ -166,7 +166,7 @@ describe('reconnect', () => {
   test('returns to Watchlist without the banner', async () => {
     await openReconnect();
 
-    await pressButton('Connect');
+    await pressButton('Reconnect');
 
     expect(screen.getByRole('heading', { name: 'Watchlist' })).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Reconnect' })).toBeNull();
@@ -175,7 +175,7 @@ describe('reconnect', () => {
   test('resets a cancelled attempt when the user goes back', async () => {
     const { adapters } = await openReconnect();
     adapters.authBrowser.resultUrl = null;
-    await pressButton('Connect');
+    await pressButton('Reconnect');
 
     await pressButton('Back');
     await pressButton('Reconnect');
@@ -188,7 +188,7 @@ describe('reconnect', () => {
   test('shows the progress of an authorization that returns after process death', async () => {
     const { adapters, server, restartApp } = await openReconnect();
     adapters.authBrowser.resultUrl = null;
-    await pressButton('Connect');
+    await pressButton('Reconnect');
     await restartApp();
     server.delayRoute('POST /marketplace/link', 5000);
 
