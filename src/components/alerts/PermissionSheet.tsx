@@ -1,7 +1,12 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config';
-import { AppText, Button, HaloIcon, Sheet, TextButton } from '../common';
+import { Button, HaloIcon, Sheet, TextButton, TitleBlock } from '../common';
+
+const TITLE = 'Never miss an ending';
+const NOTIFICATIONS_MESSAGE =
+  'Allow notifications, and we’ll tell you before your auctions end and when a price meets your target.';
+const EXACT_ALARMS_MESSAGE = `${NOTIFICATIONS_MESSAGE} Then allow “Alarms & reminders”, so that alerts arrive on time.`;
 
 interface PermissionSheetProps {
   isVisible: boolean;
@@ -19,16 +24,19 @@ export function PermissionSheet({
   return (
     <Sheet
       isVisible={isVisible}
-      title="Never miss an ending"
+      title={TITLE}
+      hasHeader={false}
       onClose={onDismiss}
     >
       <HaloIcon icon={BellRing} />
-      <AppText tone="muted" isCentered style={styles.text}>
-        Allow notifications, and we’ll tell you before your auctions end and
-        when a price meets your target.
-        {needsExactAlarms &&
-          ' Then allow “Alarms & reminders”, so that alerts arrive on time.'}
-      </AppText>
+      <TitleBlock
+        title={TITLE}
+        message={
+          needsExactAlarms ? EXACT_ALARMS_MESSAGE : NOTIFICATIONS_MESSAGE
+        }
+        isCentered
+        style={styles.text}
+      />
       <View style={styles.buttons}>
         <Button label="Turn on notifications" onPress={onAccept} />
         <TextButton label="Not now" onPress={onDismiss} />

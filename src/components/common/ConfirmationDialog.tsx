@@ -14,7 +14,7 @@ import { ModalOverlay } from './ModalOverlay';
 import { TitleBlock } from './TitleBlock';
 import type { IconComponent } from './types';
 
-const MIN_BUTTON_WIDTH = 112;
+const MIN_BUTTON_WIDTH = 100;
 
 interface ConfirmationDialogProps extends Confirmation {
   icon: IconComponent;
@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
   overlay: {
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.xxl,
     paddingBottom: spacing.xxxl,
   },
   dialog: {
@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 311,
     borderColor: colors.outline,
+    backgroundColor: colors.raised,
     boxShadow: shadows.floating,
   },
   scrollView: { flexGrow: 0 },

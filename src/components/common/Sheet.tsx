@@ -11,6 +11,8 @@ import { ModalOverlay } from './ModalOverlay';
 interface SheetProps extends PropsWithChildren {
   isVisible: boolean;
   title: string;
+  /** False for content that shows the title and a way to close. */
+  hasHeader?: boolean;
   onClose: () => void;
   /** The moment to focus a field: `autoFocus` opens no keyboard in an Android modal. */
   onShow?: () => void;
@@ -19,6 +21,7 @@ interface SheetProps extends PropsWithChildren {
 export function Sheet({
   isVisible,
   title,
+  hasHeader = true,
   onClose,
   onShow,
   children,
@@ -37,12 +40,14 @@ export function Sheet({
         style={[styles.sheet, { paddingBottom: insets.bottom }]}
       >
         <View style={styles.handle} />
-        <View style={styles.header}>
-          <AppText role="heading" variant="heading" style={styles.title}>
-            {title}
-          </AppText>
-          <IconButton icon={X} label="Close" onPress={onClose} />
-        </View>
+        {hasHeader && (
+          <View style={styles.header}>
+            <AppText role="heading" variant="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </View>
+        )}
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
