@@ -15,14 +15,8 @@ test('Alerts shows the result of each setting and of a test alert', async ({
   await app.toggleSwitch('Allow alerts');
 
   await app.pressButton('Add a reminder');
-  await captureState('reminder-sheet', 'From 1 minute to 48 hours');
-  await app.getField('Time before the end').fill('15');
-  await app.pressDialogButton('Add reminder');
-  await captureState(
-    'reminder-sheet-invalid',
-    'You already have this reminder',
-  );
-  await app.pressDialogButton('Close');
+  await app.submitReminder('90');
+  await captureState('alerts-custom-reminder', '30 min');
 
   await app.pressButton('Send a test');
   await captureState('alerts-test-sent', 'Test alert sent');

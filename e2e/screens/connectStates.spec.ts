@@ -47,8 +47,12 @@ test('the permission request follows the first sync', async ({
   resumeRequests();
   await captureState('permission-sheet', 'Never miss an ending');
   await app.pressDialogButton('Not now');
+  await captureState(
+    'watchlist-permission-undetermined',
+    'Notifications are off',
+  );
   await app.openTab('Alerts');
-  await captureState('alerts-permission-undetermined', 'Notifications are off');
+  await captureState('alerts-permission-undetermined', 'Allow alerts');
 });
 
 test('the account settings open without a link', async ({

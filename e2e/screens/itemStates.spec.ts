@@ -71,6 +71,21 @@ test('the target price sheet validates its input', async ({
   await captureState('target-sheet-invalid', 'Enter a price greater than 0');
 });
 
+test('an item shows a custom reminder', async ({
+  app,
+  captureState,
+  ebay,
+  user,
+}) => {
+  const listing = await ebay.watchItem(PRIZM_AUTOGRAPH);
+  await app.signIn(user);
+  await app.openItem(listing);
+
+  await app.pressButton('Add a reminder');
+  await app.submitReminder('45');
+  await captureState('item-detail-custom-reminder', 'Use my default reminders');
+});
+
 test('pinning beyond the maximum shows "Limit reached"', async ({
   app,
   captureState,

@@ -5,6 +5,7 @@ import {
   FINEST_ROOKIE,
   FIXED_PRICE_PARALLEL,
   PRIZM_AUTOGRAPH,
+  UNBROKEN_TITLE,
 } from './sampleListings';
 
 test('the signed-out screens are accessible', async ({
@@ -62,6 +63,58 @@ test('Watchlist and Item Detail are accessible', async ({
   );
 });
 
+test('the selection mode is accessible', async ({
+  app,
+  captureState,
+  ebay,
+  user,
+}) => {
+  await ebay.watchItems([CHROME_ROOKIE, BASKETBALL_STICKER, PRIZM_AUTOGRAPH]);
+  await app.signIn(user);
+
+  await app.pressButton('Select');
+  await captureState('watchlist-selection-empty', 'Select items');
+  await app.pressButton('Cancel selection');
+  await app.startSelection(CHROME_ROOKIE.title);
+  await captureState('watchlist-selection', '1 selected');
+});
+
+test('an item with the highest price is accessible', async ({
+  app,
+  captureState,
+  ebay,
+  user,
+}) => {
+  const listing = await ebay.watchItem({
+    ...UNBROKEN_TITLE,
+    title: '1952 Baseball Rookie Outfielder #311 Gem Mint 10',
+  });
+  await ebay.placeOwnBid(listing, '999999.99');
+  await app.signIn(user);
+  await user.editItem(listing, { targetPrice: '999999.98' });
+
+  await captureState('watchlist-highest-price', 'Over $999,999.98');
+  await app.openItem(listing);
+  await captureState('item-detail-highest-price', '$1,250.00 shipping');
+});
+
+test('the reminder sheet is accessible', async ({
+  app,
+  captureState,
+  user,
+}) => {
+  await app.signIn(user);
+  await app.openTab('Alerts');
+
+  await app.pressButton('Add a reminder');
+  await captureState('reminder-sheet', 'From 1 minute to 48 hours');
+  await app.submitReminder('15');
+  await captureState(
+    'reminder-sheet-invalid',
+    'You already have this reminder',
+  );
+});
+
 test('Recently ended is accessible', async ({
   app,
   captureState,
@@ -96,10 +149,7 @@ test('Alerts and Alert history are accessible', async ({
 
   await app.openTab('Alerts');
   await captureState('alerts', 'Next alert');
-  await captureState(
-    'alerts-grouping',
-    'Your pins, targets and bids always sound',
-  );
+  await captureState('alerts-grouping', 'one sound every 5 minutes');
   await app.pressButton('Alert history');
   await captureState('alert-history', app.getRow('At or under your target'));
 });
@@ -115,6 +165,9 @@ test('Settings, Feedback and Privacy are accessible', async ({
 
   await app.openTab('Settings');
   await captureState('settings', '2 watched items');
+  await app.pressButton('Unlink');
+  await captureState('dialog-unlink', 'Unlink eBay?');
+  await app.pressDialogButton('Cancel');
   await app.pressButton('Send feedback');
   await captureState('feedback', 'Category');
   await app.pressButton('Back');

@@ -5,16 +5,12 @@ test.beforeEach(async ({ app, user }) => {
   await app.openTab('Settings');
 });
 
-test('unlink, sign-out and deletion ask for confirmation', async ({
+test('sign-out and deletion ask for confirmation', async ({
   app,
   captureState,
   page,
   phone,
 }) => {
-  await app.pressButton('Unlink');
-  await captureState('dialog-unlink', 'Unlink eBay?');
-  await app.pressDialogButton('Cancel');
-
   await app.pressButton('Sign out');
   await captureState('dialog-sign-out', 'Sign out?');
   await app.pressDialogButton('Cancel');

@@ -36,14 +36,29 @@ test('a bulk edit applies to the selected items', async ({
   app,
   captureState,
 }) => {
-  await app.startSelection(CHROME_ROOKIE.title);
-  await captureState('watchlist-selection', '1 selected');
-  await app.pressButton('Select all');
-  await app.pressButton('Deselect all');
-  await captureState('watchlist-selection-empty', '0 selected');
+  await app.pressButton('Select');
   await app.pressButton('Select all');
   await app.pressButton('Alerts off');
   await captureState('watchlist-undo', 'Alerts off for 4 items');
+});
+
+test('a swipe uncovers its action', async ({ app, captureState, page }) => {
+  const row = app.getRow(CHROME_ROOKIE.title);
+  await row.hover({ position: { x: 220, y: 60 } });
+  const { x, y } = (await row.boundingBox())!;
+
+  await page.mouse.down();
+  await page.mouse.move(x + 90, y + 60, { steps: 5 });
+  await captureState('watchlist-swipe', app.getHeading('Watchlist'));
+});
+
+test('Watchlist warns while all alerts are off', async ({
+  captureState,
+  user,
+}) => {
+  await user.editPrefs({ enabled: false });
+
+  await captureState('watchlist-alerts-off', 'Alerts are off');
 });
 
 test('each screen shows the offline banner without a network', async ({
@@ -125,5 +140,5 @@ test('a revoked link asks the user to reconnect', async ({
   await app.openTab('Settings');
   await captureState('settings-disconnected', 'Your items may be out of date');
   await app.pressButton(/^Reconnect Your items/);
-  await captureState('connect-again', 'With another account');
+  await captureState('connect-again', 'another account');
 });

@@ -135,6 +135,12 @@ export class App {
     await this.pressDialogButton('Save');
   }
 
+  /** Starts at the reminder sheet. */
+  async submitReminder(minutesText: string) {
+    await this.getField('Time before the end').fill(minutesText);
+    await this.pressDialogButton('Add reminder');
+  }
+
   /** Starts at the feedback form. */
   async attachScreenshot(buffer: Buffer) {
     const [fileChooser] = await Promise.all([

@@ -99,6 +99,12 @@ export const textStyles = {
     lineHeight: 22,
     fontVariant: ['tabular-nums'],
   },
+  countdown: {
+    fontFamily: fonts.bold,
+    fontSize: 15,
+    lineHeight: 20,
+    fontVariant: ['tabular-nums'],
+  },
   button: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
   label: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 20 },

@@ -1,9 +1,10 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useMemo } from 'react';
-import { AlertHistoryRow } from '../components/alerts';
+import { ALERT_THUMBNAIL_SIZE, AlertHistoryRow } from '../components/alerts';
 import {
   EmptyState,
   ListPlaceholder,
+  ListSkeleton,
   OfflineBanner,
   Screen,
   ScreenHeader,
@@ -11,7 +12,7 @@ import {
 } from '../components/common';
 import { useDateFormats } from '../hooks/common';
 import { useAlerts, useConnectionStatus } from '../hooks/data';
-import { useOpenItem } from '../hooks/watchlist';
+import { useItemsById, useOpenItem } from '../hooks/watchlist';
 import type { RootStackScreenProps } from '../types';
 import { getAlertTimeMs, groupIntoSections } from '../utils';
 
@@ -19,6 +20,7 @@ export function AlertHistoryScreen({
   navigation,
 }: RootStackScreenProps<'AlertHistory'>) {
   const alerts = useAlerts(['sent', 'failed', 'dropped']);
+  const itemsById = useItemsById();
   const connection = useConnectionStatus();
   const { formatDay, formatTime } = useDateFormats();
   const openItem = useOpenItem();
@@ -41,6 +43,11 @@ export function AlertHistoryScreen({
         renderRow={alert => (
           <AlertHistoryRow
             alert={alert}
+            item={
+              alert.watchItemId === null
+                ? undefined
+                : itemsById.get(alert.watchItemId)
+            }
             timeText={formatTime(getAlertTimeMs(alert))}
             onOpenItem={openItem}
           />
@@ -51,7 +58,7 @@ export function AlertHistoryScreen({
           <ListPlaceholder
             query={alerts}
             subject="your alert history"
-            skeletonImageSize={32}
+            skeleton={<ListSkeleton imageSize={ALERT_THUMBNAIL_SIZE} />}
           >
             <EmptyState
               icon={Bell}

@@ -1,11 +1,12 @@
 import History from 'lucide-react-native/icons/history';
 import {
+  AlertPrefsSkeleton,
   AlertStatusBanner,
+  AlertWarningBanner,
   DefaultOffsetsSection,
   GeneralPrefsSection,
   GroupingSection,
   LockScreenSection,
-  PermissionBanner,
   QuietHoursSection,
 } from '../components/alerts';
 import {
@@ -31,12 +32,7 @@ export function AlertsScreen({ navigation }: TabScreenProps<'Alerts'>) {
   const connection = useConnectionStatus();
   const nextAlertTime = useNextAlertTime();
   const { isSending, sendTestAlert } = useTestAlert();
-  const {
-    permissions,
-    requestPermissions,
-    openNotificationSettings,
-    openExactAlarmSettings,
-  } = useAlertPermissions();
+  const { permissions } = useAlertPermissions();
 
   const header = (
     <ScreenHeader
@@ -57,7 +53,7 @@ export function AlertsScreen({ navigation }: TabScreenProps<'Alerts'>) {
         <ListPlaceholder
           query={prefsQuery}
           subject="your alert settings"
-          skeletonImageSize={32}
+          skeleton={<AlertPrefsSkeleton />}
         />
       </Screen>
     );
@@ -66,6 +62,7 @@ export function AlertsScreen({ navigation }: TabScreenProps<'Alerts'>) {
   return (
     <Screen header={header}>
       <OfflineBanner {...connection} />
+      <AlertWarningBanner />
       {permissions && (
         <AlertStatusBanner
           permissions={permissions}
@@ -73,14 +70,8 @@ export function AlertsScreen({ navigation }: TabScreenProps<'Alerts'>) {
           nextAlertTime={nextAlertTime}
           isSendingTest={isSending}
           onSendTest={sendTestAlert}
-          onRequestPermission={requestPermissions}
         />
       )}
-      <PermissionBanner
-        permissions={permissions}
-        onOpenNotificationSettings={openNotificationSettings}
-        onOpenExactAlarmSettings={openExactAlarmSettings}
-      />
       <GeneralPrefsSection prefs={prefs} onChange={editPrefs} />
       <DefaultOffsetsSection prefs={prefs} onChange={editPrefs} />
       <QuietHoursSection prefs={prefs} onChange={editPrefs} />

@@ -1,5 +1,6 @@
 import { Screen, ScreenHeader } from '../components/common';
 import {
+  ItemDetailSkeleton,
   ItemPlaceholder,
   ItemScrollView,
   ItemSettingsSection,
@@ -33,11 +34,13 @@ export function ItemDetailScreen({
   const { locale } = useRegionalSettings();
   const openListing = useOpenListing();
 
+  if (isLoading) {
+    return <ItemDetailSkeleton onBack={navigation.goBack} />;
+  }
   if (!item) {
     return (
       <Screen header={<ScreenHeader onBack={navigation.goBack} />}>
         <ItemPlaceholder
-          isLoading={isLoading}
           isError={isError}
           onRetry={refetchItem}
           onOpenWatchlist={() =>
@@ -66,7 +69,7 @@ export function ItemDetailScreen({
           />
         )}
         <KeyFiguresCard item={item} locale={locale} />
-        <ItemTiles item={item} />
+        <ItemTiles item={item} locale={locale} />
         {item.state === 'active' && (
           <ItemSettingsSection
             item={item}

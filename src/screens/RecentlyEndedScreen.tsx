@@ -8,7 +8,7 @@ import {
   ScreenHeader,
   SectionedList,
 } from '../components/common';
-import { EndedItemRow } from '../components/watchlist';
+import { EndedItemRow, ListingsSkeleton } from '../components/watchlist';
 import { useDateFormats } from '../hooks/common';
 import {
   useConnectionStatus,
@@ -59,7 +59,11 @@ export function RecentlyEndedScreen({
         onRefresh={endedItems.refetch}
         header={<OfflineBanner {...connection} />}
         placeholder={
-          <ListPlaceholder query={endedItems} subject="ended items">
+          <ListPlaceholder
+            query={endedItems}
+            subject="ended items"
+            skeleton={<ListingsSkeleton />}
+          >
             <EmptyState
               icon={Gavel}
               title="Nothing has ended lately"

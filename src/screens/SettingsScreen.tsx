@@ -8,7 +8,12 @@ import {
 import { useServices } from '../contexts';
 import { useAccountActions, useMarketplaceActions } from '../hooks/account';
 import { useDateFormats } from '../hooks/common';
-import { useAccount, useConnectionStatus, useWatchlist } from '../hooks/data';
+import {
+  useAccount,
+  useConnectionStatus,
+  useRegionalSettings,
+  useWatchlist,
+} from '../hooks/data';
 import type { TabScreenProps } from '../types';
 
 export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
@@ -16,7 +21,8 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
   const link = useAccount().data?.marketplaceLink;
   const itemCount = useWatchlist().data?.length;
   const connectionStatus = useConnectionStatus();
-  const { formatTimeInSentence } = useDateFormats();
+  const { locale } = useRegionalSettings();
+  const { formatLastSync } = useDateFormats();
   const { isSyncing, syncWatchlist, unlink } = useMarketplaceActions();
   const accountActions = useAccountActions();
 
@@ -27,11 +33,8 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>) {
         <MarketplaceSection
           link={link}
           itemCount={itemCount}
-          lastSyncText={
-            link.lastSyncAt
-              ? formatTimeInSentence(Date.parse(link.lastSyncAt))
-              : undefined
-          }
+          locale={locale}
+          lastSyncText={formatLastSync(link.lastSyncAt)}
           isSyncing={isSyncing}
           unlink={unlink}
           onSync={syncWatchlist}

@@ -1,8 +1,14 @@
-import { PermissionBanner, PermissionSheet } from '../components/alerts';
-import { ListPlaceholder, Screen, SectionedList } from '../components/common';
+import { AlertWarningBanner, PermissionSheet } from '../components/alerts';
+import {
+  ListPlaceholder,
+  Screen,
+  SectionedList,
+  TextButton,
+} from '../components/common';
 import {
   EmptyWatchlistState,
   FilterBar,
+  ListingsSkeleton,
   NoResultsState,
   SearchBar,
   SelectionActions,
@@ -15,7 +21,6 @@ import { useServices } from '../contexts';
 import { usePermissionPrompt } from '../hooks/alerts';
 import {
   useAccount,
-  useAlertPermissions,
   useConnectionStatus,
   useRegionalSettings,
   useWatchlist,
@@ -35,8 +40,6 @@ export function WatchlistScreen({ navigation }: TabScreenProps<'Watchlist'>) {
   const link = useAccount().data?.marketplaceLink;
   const connection = useConnectionStatus();
   const { locale } = useRegionalSettings();
-  const { permissions, openNotificationSettings, openExactAlarmSettings } =
-    useAlertPermissions();
   const lastSyncAt = link?.lastSyncAt ?? null;
   const hasItems = Boolean(watchlist.data?.length);
 
@@ -121,11 +124,7 @@ export function WatchlistScreen({ navigation }: TabScreenProps<'Watchlist'>) {
               subject="These items"
               onReconnect={() => navigation.navigate('ConnectMarketplace')}
             />
-            <PermissionBanner
-              permissions={permissions}
-              onOpenNotificationSettings={openNotificationSettings}
-              onOpenExactAlarmSettings={openExactAlarmSettings}
-            />
+            {!permissionPrompt.isVisible && <AlertWarningBanner />}
             {hasItems && (
               <FilterBar
                 filter={results.filter}
@@ -134,8 +133,22 @@ export function WatchlistScreen({ navigation }: TabScreenProps<'Watchlist'>) {
             )}
           </>
         }
+        action={
+          isSelecting ? (
+            <TextButton label="Done" onPress={selection.endSelection} />
+          ) : (
+            <TextButton
+              label="Select"
+              onPress={selection.startEmptySelection}
+            />
+          )
+        }
         placeholder={
-          <ListPlaceholder query={watchlist} subject="your watchlist">
+          <ListPlaceholder
+            query={watchlist}
+            subject="your watchlist"
+            skeleton={<ListingsSkeleton hasFilterBar />}
+          >
             {hasItems ? (
               <NoResultsState
                 filter={results.filter}

@@ -2,6 +2,7 @@ import type { RegionalSettings } from '../types';
 import { DAY_MS } from './durations';
 import { getDateFormatter } from './formatters';
 
+const NO_BREAK_SPACE = '\u00a0';
 const RELATIVE_DAY_NAMES = new Map([
   [-1, 'Yesterday'],
   [0, 'Today'],
@@ -29,7 +30,7 @@ function getDayOffset(
   return getEpochDay(timeMs, timeZone) - getEpochDay(currentTimeMs, timeZone);
 }
 
-/** "8:49 PM" or "20:49". */
+/** "8:49 PM" or "20:49". Its spaces do not break, so that "PM" never wraps by itself. */
 export function formatTime(
   timeMs: number,
   { locale, timeZone, uses24HourClock }: RegionalSettings,
@@ -39,7 +40,9 @@ export function formatTime(
     hour: 'numeric',
     minute: '2-digit',
     hourCycle: uses24HourClock ? 'h23' : 'h12',
-  }).format(timeMs);
+  })
+    .format(timeMs)
+    .replace(/\s/g, NO_BREAK_SPACE);
 }
 
 /** Formats an "HH:MM" wall-clock time, which belongs to no zone. */

@@ -1,4 +1,5 @@
 import { countCharacters } from './characters';
+import { formatCount } from './count';
 
 export const MAX_FEEDBACK_LENGTH = 2000;
 
@@ -10,13 +11,16 @@ export function countFeedbackCharacters(message: string): number {
   return countCharacters(message.trim());
 }
 
-export function getFeedbackMessageError(message: string): string | undefined {
+export function getFeedbackMessageError(
+  message: string,
+  locale: string,
+): string | undefined {
   const characterCount = countFeedbackCharacters(message);
   if (characterCount < MIN_FEEDBACK_LENGTH) {
     return `Write at least ${MIN_FEEDBACK_LENGTH} characters.`;
   }
   if (characterCount > MAX_FEEDBACK_LENGTH) {
-    return `Shorten your message to ${MAX_FEEDBACK_LENGTH} characters.`;
+    return `Shorten your message to ${formatCount(MAX_FEEDBACK_LENGTH, 'character', locale)}.`;
   }
   return undefined;
 }

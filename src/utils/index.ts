@@ -1,7 +1,7 @@
 export { getAlertTimeMs } from './alertTime';
 export { countCharacters } from './characters';
 export { coalesceCalls, createMutex } from './concurrency';
-export { formatCount } from './count';
+export { formatCount, formatNumber } from './count';
 export {
   formatCountdown,
   formatSpokenCountdown,

@@ -9,10 +9,10 @@ export function describeShipping(
   if (shippingCost === null) {
     return 'Shipping cost shown on eBay';
   }
-  const shipping =
-    convertToCents(shippingCost) === 0
-      ? 'Free'
-      : formatMoney(shippingCost, currency, locale);
+  if (convertToCents(shippingCost) === 0) {
+    return 'Free shipping';
+  }
+  const shipping = formatMoney(shippingCost, currency, locale);
   const total = formatMoney(
     addAmounts(currentPrice, shippingCost),
     currency,

@@ -1,6 +1,6 @@
 import type { WatchItem } from '../types';
 import { HOUR_MS } from './durations';
-import { groupIntoSections, type ListSection } from './listSections';
+import { splitIntoSections, type ListSection } from './listSections';
 import { searchItems } from './search';
 
 export type WatchlistFilter = 'all' | 'alerting' | 'endingSoon' | 'fixedPrice';
@@ -39,20 +39,26 @@ function filterItems(
   }
 }
 
+/** `formatDay` calls Intl, which is too slow to run for each of thousands of items. */
 export function buildWatchlistSections(
   sortedItems: WatchItem[],
   endingSoonCount: number,
   { filter, query }: WatchlistCriteria,
+  formatDay: (timeMs: number) => string,
 ): ListSection<WatchItem>[] {
   const itemsEndingSoon = new Set(sortedItems.slice(0, endingSoonCount));
   const matchingItems = searchItems(
     filterItems(sortedItems, endingSoonCount, filter),
     query,
   );
-  return groupIntoSections(matchingItems, item => {
+  return splitIntoSections(matchingItems, item => {
     if (item.endTime === null) {
       return 'No end time';
     }
-    return itemsEndingSoon.has(item) ? 'Ending within the hour' : 'Later';
+    if (itemsEndingSoon.has(item)) {
+      return 'Ending within the hour';
+    }
+    const day = formatDay(Date.parse(item.endTime));
+    return day === 'Today' ? 'Later today' : day;
   });
 }

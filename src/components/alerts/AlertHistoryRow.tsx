@@ -8,8 +8,8 @@ import Timer from 'lucide-react-native/icons/timer';
 import Unlink from 'lucide-react-native/icons/unlink';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import { StyleSheet, View } from 'react-native';
-import { spacing, type Tone } from '../../config';
-import type { AlertKind, ScheduledAlert } from '../../types';
+import { colors, radii, spacing, type Tone } from '../../config';
+import type { AlertKind, ScheduledAlert, WatchItem } from '../../types';
 import {
   AppPressable,
   AppText,
@@ -18,6 +18,9 @@ import {
   StatusPill,
   type IconComponent,
 } from '../common';
+import { ListingImage, ListingName } from '../watchlist';
+
+export const ALERT_THUMBNAIL_SIZE = { width: 44, height: 60 };
 
 const KIND_BADGES: Record<AlertKind, { icon: IconComponent; tone: Tone }> = {
   countdown: { icon: Timer, tone: 'accent' },
@@ -29,6 +32,8 @@ const KIND_BADGES: Record<AlertKind, { icon: IconComponent; tone: Tone }> = {
 
 interface AlertHistoryRowProps {
   alert: ScheduledAlert;
+  /** Undefined for an account alert, and for an item that is no longer cached. */
+  item: WatchItem | undefined;
   timeText: string;
   onOpenItem: (itemId: string) => void;
 }
@@ -52,18 +57,44 @@ function renderOutcome({ status, isSilent }: ScheduledAlert) {
 
 export function AlertHistoryRow({
   alert,
+  item,
   timeText,
   onOpenItem,
 }: AlertHistoryRowProps) {
   const { watchItemId } = alert;
+  const badge = KIND_BADGES[alert.kind];
   const card = (
-    <Card isPadded accessible={watchItemId === null} style={styles.card}>
-      <IconBadge {...KIND_BADGES[alert.kind]} />
+    <Card accessible={watchItemId === null} style={styles.card}>
+      {item ? (
+        <View>
+          <ListingImage
+            urls={[item.imageUrl]}
+            variant="thumbnail"
+            style={styles.thumbnail}
+          />
+          <View style={styles.cornerBadge}>
+            <IconBadge {...badge} size={26} shape="circle" />
+          </View>
+        </View>
+      ) : (
+        <IconBadge {...badge} size={ALERT_THUMBNAIL_SIZE.width} />
+      )}
       <View style={styles.content}>
-        <AppText variant="rowTitle">{alert.title}</AppText>
-        <AppText variant="footnote" tone="muted">
-          {alert.body}
-        </AppText>
+        {item ? (
+          <>
+            <ListingName item={item} />
+            <AppText variant="footnote" tone={badge.tone}>
+              {alert.title}
+            </AppText>
+          </>
+        ) : (
+          <>
+            <AppText variant="rowTitle">{alert.title}</AppText>
+            <AppText variant="footnote" tone="muted">
+              {alert.body}
+            </AppText>
+          </>
+        )}
         <View style={styles.footer}>
           {renderOutcome(alert)}
           <AppText variant="caption" tone="muted">
@@ -83,7 +114,21 @@ export function AlertHistoryRow({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.cardInset,
+    padding: spacing.md,
+  },
+  thumbnail: { ...ALERT_THUMBNAIL_SIZE, borderRadius: spacing.sm },
+  cornerBadge: {
+    position: 'absolute',
+    end: -spacing.sm,
+    bottom: -spacing.md,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.card,
+  },
   content: { flex: 1, gap: 2 },
   footer: {
     flexDirection: 'row',

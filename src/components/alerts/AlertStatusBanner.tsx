@@ -1,5 +1,3 @@
-import BellOff from 'lucide-react-native/icons/bell-off';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useDateFormats } from '../../hooks/common';
 import type { AlertPermissions } from '../../services';
@@ -12,43 +10,20 @@ interface AlertStatusBannerProps {
   nextAlertTime: string | null | undefined;
   isSendingTest: boolean;
   onSendTest: () => void;
-  onRequestPermission: () => void;
 }
 
-/** Says whether alerts will arrive. `PermissionBanner` covers the denied permissions. */
+/** Shown while alerts can arrive. `AlertWarningBanner` covers the other states. */
 export function AlertStatusBanner({
   permissions,
   areAlertsEnabled,
   nextAlertTime,
   isSendingTest,
   onSendTest,
-  onRequestPermission,
 }: AlertStatusBannerProps) {
   const { formatTimeInSentence } = useDateFormats();
 
-  if (permissions.notifications === 'denied') {
+  if (permissions.notifications !== 'granted' || !areAlertsEnabled) {
     return null;
-  }
-  if (permissions.notifications === 'undetermined') {
-    return (
-      <Banner
-        tone="accent"
-        icon={BellRing}
-        title="Notifications are off"
-        message="Alerts need your permission"
-        action={{ label: 'Turn on', onPress: onRequestPermission }}
-      />
-    );
-  }
-  if (!areAlertsEnabled) {
-    return (
-      <Banner
-        tone="muted"
-        icon={BellOff}
-        title="Alerts are off"
-        message="Nothing is sent until you allow them again"
-      />
-    );
   }
 
   const schedule = nextAlertTime

@@ -15,6 +15,7 @@ export function DefaultOffsetsSection({ prefs, onChange }: PrefsSectionProps) {
         )}
         <OffsetChips
           offsetsMinutes={prefs.offsetsMinutes}
+          isMuted={!prefs.enabled}
           onChange={offsetsMinutes => onChange({ offsetsMinutes })}
         />
       </Card>

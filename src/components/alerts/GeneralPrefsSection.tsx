@@ -15,6 +15,7 @@ export function GeneralPrefsSection({ prefs, onChange }: PrefsSectionProps) {
       <SwitchRow
         icon={BellPlus}
         title="Alert on newly watched items"
+        isMuted={!prefs.enabled}
         value={prefs.newItemAlertsEnabled}
         onValueChange={newItemAlertsEnabled =>
           onChange({ newItemAlertsEnabled })

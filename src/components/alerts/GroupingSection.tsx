@@ -10,7 +10,8 @@ export function GroupingSection({ prefs, onChange }: PrefsSectionProps) {
         <SwitchRow
           icon={Layers}
           title="Group back-to-back endings"
-          subtitle="Early reminders for a run of 5 or more auctions make one sound"
+          subtitle="When 5 or more auctions end close together, early reminders sound once."
+          isMuted={!prefs.enabled}
           value={prefs.alertGroupingEnabled}
           onValueChange={alertGroupingEnabled =>
             onChange({ alertGroupingEnabled })
@@ -19,7 +20,8 @@ export function GroupingSection({ prefs, onChange }: PrefsSectionProps) {
         <SwitchRow
           icon={Volume1}
           title="Limit last-minute sounds"
-          subtitle="One every 5 minutes in a run. Your pins, targets and bids always sound."
+          subtitle="When many end together, one sound every 5 minutes. Items you pinned, bid on or set a target for always sound."
+          isMuted={!prefs.enabled}
           value={prefs.finalAlertLimitEnabled}
           onValueChange={finalAlertLimitEnabled =>
             onChange({ finalAlertLimitEnabled })

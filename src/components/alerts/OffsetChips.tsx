@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useToast } from '../../contexts';
@@ -17,12 +18,14 @@ interface OffsetChipsProps {
   offsetsMinutes: number[];
   /** With suggestions, each chip is an abbreviated checkbox. Without, each is a remove button. */
   suggestedOffsetsMinutes?: number[];
+  isMuted?: boolean;
   onChange: (offsetsMinutes: number[]) => void;
 }
 
 export function OffsetChips({
   offsetsMinutes,
   suggestedOffsetsMinutes,
+  isMuted,
   onChange,
 }: OffsetChipsProps) {
   const { showToast } = useToast();
@@ -59,6 +62,7 @@ export function OffsetChips({
             label={formatShortOffset(offset)}
             accessibilityLabel={`${formatOffset(offset)} before the end`}
             isSelected={offsetsMinutes.includes(offset)}
+            isMuted={isMuted}
             onPress={() => handleToggle(offset)}
           />
         ),
@@ -70,6 +74,7 @@ export function OffsetChips({
           accessibilityLabel={`Remove ${formatOffset(offset)}`}
           trailingIcon={X}
           isSelected
+          isMuted={isMuted}
           onPress={() => handleToggle(offset)}
         />
       ));
@@ -79,8 +84,9 @@ export function OffsetChips({
       <ChipGroup label="Reminders">
         {chips}
         <Chip
-          label="+"
+          icon={Plus}
           accessibilityLabel="Add a reminder"
+          isMuted={isMuted}
           onPress={handleAddPress}
         />
       </ChipGroup>

@@ -27,6 +27,7 @@ export function QuietHoursSection({ prefs, onChange }: PrefsSectionProps) {
           icon={Moon}
           title="Quiet hours"
           subtitle="Alerts in the last 5 minutes still arrive"
+          isMuted={!prefs.enabled}
           value={isEnabled}
           onValueChange={handleToggle}
         />

@@ -1,12 +1,13 @@
-export { AlertHistoryRow } from './AlertHistoryRow';
+export { ALERT_THUMBNAIL_SIZE, AlertHistoryRow } from './AlertHistoryRow';
+export { AlertPrefsSkeleton } from './AlertPrefsSkeleton';
 export { AlertStatusBanner } from './AlertStatusBanner';
+export { AlertWarningBanner } from './AlertWarningBanner';
 export { DefaultOffsetsSection } from './DefaultOffsetsSection';
 export { GeneralPrefsSection } from './GeneralPrefsSection';
 export { GroupingSection } from './GroupingSection';
 export { LockScreenSection } from './LockScreenSection';
 export { OffsetChips } from './OffsetChips';
 export { OffsetSheet } from './OffsetSheet';
-export { PermissionBanner } from './PermissionBanner';
 export { PermissionSheet } from './PermissionSheet';
 export { QuietHoursFields } from './QuietHoursFields';
 export { QuietHoursSection } from './QuietHoursSection';

@@ -14,6 +14,7 @@ import {
   tones,
   type Tone,
 } from '../../config';
+import { useSizeClass } from '../../hooks/common';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import type { IconComponent, LabeledAction } from './types';
@@ -28,9 +29,11 @@ const LABEL_TONES: Record<ButtonVariant, Tone> = {
 
 interface ButtonProps extends LabeledAction {
   variant?: ButtonVariant;
-  /** Drawn after the label. */
+  /** Drawn after the label, unless large text needs the room. */
   icon?: IconComponent;
   isDisabled?: boolean;
+  /** Shrinks the label instead of wrapping it, for a bar that does not scroll. */
+  isSingleLine?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -41,8 +44,10 @@ export function Button({
   icon: Icon,
   isLoading = false,
   isDisabled = false,
+  isSingleLine = false,
   style,
 }: ButtonProps) {
+  const { isLargeText } = useSizeClass();
   const tone = LABEL_TONES[variant];
   return (
     <AppPressable
@@ -58,10 +63,19 @@ export function Button({
       ]}
     >
       <View style={[styles.content, isLoading && styles.invisible]}>
-        <AppText variant="button" tone={tone} isCentered style={styles.label}>
+        <AppText
+          variant="button"
+          tone={tone}
+          isCentered
+          numberOfLines={isSingleLine ? 1 : undefined}
+          adjustsFontSizeToFit={isSingleLine}
+          style={styles.label}
+        >
           {label}
         </AppText>
-        {Icon && <Icon size={18} color={tones[tone].foreground} />}
+        {Icon && !isLargeText && (
+          <Icon size={18} color={tones[tone].foreground} />
+        )}
       </View>
       {isLoading && (
         <ActivityIndicator

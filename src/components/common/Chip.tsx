@@ -2,18 +2,22 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing, tones } from '../../config';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
+import { InlineIcon } from './InlineIcon';
 import type { IconComponent } from './types';
 
 interface ChipProps {
-  label: string;
+  /** Omitted for a chip that shows only its `icon`. */
+  label?: string;
   onPress: () => void;
   /** `radio` for one choice of several, `checkbox` for any number, `button` for an action. */
   role?: 'radio' | 'checkbox' | 'button';
-  /** Replaces an abbreviated `label` for screen readers. */
+  /** Replaces an abbreviated or omitted `label` for screen readers. */
   accessibilityLabel?: string;
   icon?: IconComponent;
   trailingIcon?: IconComponent;
   isSelected?: boolean;
+  /** Grey, for a setting that has no effect at present. */
+  isMuted?: boolean;
 }
 
 export function Chip({
@@ -21,11 +25,16 @@ export function Chip({
   onPress,
   role = 'button',
   accessibilityLabel = label,
-  icon: Icon,
-  trailingIcon: TrailingIcon,
+  icon,
+  trailingIcon,
   isSelected = false,
+  isMuted = false,
 }: ChipProps) {
-  const tone = isSelected ? 'neutral' : 'muted';
+  const isIconOnly = label === undefined;
+  const unselectedTone = isIconOnly && !isMuted ? 'accent' : 'muted';
+  const tone = isSelected ? 'neutral' : unselectedTone;
+  const iconColor = tones[tone].foreground;
+  const selectedStyle = isMuted ? styles.mutedSelected : styles.selected;
   return (
     <AppPressable
       role={role}
@@ -33,13 +42,21 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
     >
-      <View style={[styles.chip, isSelected && styles.selected]}>
-        {Icon && <Icon size={14} color={tones[tone].foreground} />}
-        <AppText variant="chip" tone={tone}>
-          {label}
-        </AppText>
-        {TrailingIcon && (
-          <TrailingIcon size={14} color={tones[tone].foreground} />
+      <View style={[styles.chip, isSelected && selectedStyle]}>
+        {icon && (
+          <InlineIcon
+            icon={icon}
+            size={isIconOnly ? 18 : 14}
+            color={iconColor}
+          />
+        )}
+        {!isIconOnly && (
+          <AppText variant="chip" tone={tone}>
+            {label}
+          </AppText>
+        )}
+        {trailingIcon && (
+          <InlineIcon icon={trailingIcon} size={14} color={iconColor} />
         )}
       </View>
     </AppPressable>
@@ -49,6 +66,7 @@ export function Chip({
 const styles = StyleSheet.create({
   chip: {
     minHeight: 34,
+    marginVertical: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -63,4 +81,5 @@ const styles = StyleSheet.create({
     borderColor: colors.accentFill,
     backgroundColor: colors.accentFill,
   },
+  mutedSelected: { backgroundColor: colors.outline },
 });

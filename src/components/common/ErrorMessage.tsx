@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../config';
 import { AppText } from './AppText';
+import { InlineIcon } from './InlineIcon';
 import { useAnnouncement } from './useAnnouncement';
 
 interface ErrorMessageProps {
@@ -18,7 +19,9 @@ export function ErrorMessage({ message, isBoxed = false }: ErrorMessageProps) {
   }
   return (
     <View accessible role="alert" style={[styles.row, isBoxed && styles.box]}>
-      <CircleAlert size={16} color={colors.danger} style={styles.icon} />
+      <View style={styles.icon}>
+        <InlineIcon icon={CircleAlert} size={16} color={colors.danger} />
+      </View>
       <AppText variant="footnote" tone="danger" style={styles.text}>
         {message}
       </AppText>

@@ -8,16 +8,25 @@ import { IconBadge } from './IconBadge';
 import type { IconComponent } from './types';
 import { WrappingRow } from './WrappingRow';
 
+const SINGLE_LINE_PROPS = {
+  numberOfLines: 1,
+  ellipsizeMode: 'middle',
+  adjustsFontSizeToFit: true,
+  minimumFontScale: 0.8,
+} as const;
+
 export interface IconRowProps {
   icon: IconComponent;
   title: string;
   subtitle?: string;
-  /** Secondary text at the end of the row. */
-  value?: string;
   trailing?: ReactNode;
   hasChevron?: boolean;
   isDestructive?: boolean;
   isLoading?: boolean;
+  /** Grey, for a setting that has no effect at present. */
+  isMuted?: boolean;
+  /** For a username or an email address, which would wrap inside a word. */
+  isTitleSingleLine?: boolean;
   onPress?: () => void;
 }
 
@@ -25,28 +34,25 @@ export function IconRow({
   icon,
   title,
   subtitle,
-  value,
   trailing,
   hasChevron = false,
   isDestructive = false,
   isLoading = false,
+  isMuted = false,
+  isTitleSingleLine = false,
   onPress,
 }: IconRowProps) {
+  const mutedTone = isMuted ? 'muted' : undefined;
+  const tone = isDestructive ? 'danger' : mutedTone;
   const content = (
     <View style={styles.row}>
-      <IconBadge icon={icon} tone={isDestructive ? 'danger' : 'accent'} />
-      <WrappingRow
-        trailing={
-          value === undefined ? (
-            trailing
-          ) : (
-            <AppText variant="footnote" tone="muted">
-              {value}
-            </AppText>
-          )
-        }
-      >
-        <AppText variant="label" tone={isDestructive ? 'danger' : 'neutral'}>
+      <IconBadge icon={icon} tone={tone} />
+      <WrappingRow trailing={trailing} prefersFullTextWidth={isTitleSingleLine}>
+        <AppText
+          variant="label"
+          tone={tone}
+          {...(isTitleSingleLine && SINGLE_LINE_PROPS)}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (

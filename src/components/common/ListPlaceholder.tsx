@@ -1,20 +1,20 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useAsyncAction } from '../../hooks/common';
 import { ErrorState } from './ErrorState';
-import { ListSkeleton } from './ListSkeleton';
+import { SkeletonGroup } from './SkeletonGroup';
 
 interface ListPlaceholderProps extends PropsWithChildren {
   query: { data: unknown; isError: boolean; refetch: () => Promise<void> };
   /** The object of "Loading …" and "Couldn’t load …". */
   subject: string;
-  skeletonImageSize?: number;
+  skeleton: ReactNode;
 }
 
 /** A skeleton or an error until `query` has data, and then `children`, the empty state. */
 export function ListPlaceholder({
   query,
   subject,
-  skeletonImageSize,
+  skeleton,
   children,
 }: ListPlaceholderProps) {
   const { isPending, runAction } = useAsyncAction(query.refetch);
@@ -31,7 +31,5 @@ export function ListPlaceholder({
       />
     );
   }
-  return (
-    <ListSkeleton label={`Loading ${subject}`} imageSize={skeletonImageSize} />
-  );
+  return <SkeletonGroup label={`Loading ${subject}`}>{skeleton}</SkeletonGroup>;
 }

@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -15,6 +15,8 @@ interface SectionedListProps<Item> {
   sections: ListSection<Item>[];
   renderRow: (item: Item) => ReactElement;
   header: ReactElement;
+  /** Stands opposite the first section's label. */
+  action?: ReactElement;
   /** Shown while there is no section: a skeleton, an error or an empty state. */
   placeholder: ReactElement;
   /** The list returns to its top when this value changes. */
@@ -34,6 +36,7 @@ export function SectionedList<Item extends { id: string }>({
   sections,
   renderRow,
   header,
+  action,
   placeholder,
   scrollResetKey,
   onRefresh,
@@ -48,16 +51,22 @@ export function SectionedList<Item extends { id: string }>({
   // A scrolled list maintains the position of its visible rows, which an animation would undo.
   const isAnimated = !useReducedMotion() && isAtTop;
 
-  function renderEntry({ item: entry }: { item: ListEntry<Item> }) {
+  function renderEntry({
+    item: entry,
+    index,
+  }: ListRenderItemInfo<ListEntry<Item>>) {
     return typeof entry === 'string' ? (
-      <AppText
-        role="heading"
-        variant="overline"
-        tone="muted"
-        style={styles.label}
-      >
-        {entry}
-      </AppText>
+      <View style={styles.labelRow}>
+        <AppText
+          role="heading"
+          variant="overline"
+          tone="muted"
+          style={styles.label}
+        >
+          {entry}
+        </AppText>
+        {index === 0 && action}
+      </View>
     ) : (
       <View style={styles.row}>{renderRow(entry)}</View>
     );
@@ -103,6 +112,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   header: { gap: spacing.sm },
-  label: { paddingVertical: spacing.sm },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  label: { flex: 1, paddingVertical: spacing.sm },
   row: { paddingBottom: 10 },
 });

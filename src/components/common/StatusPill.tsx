@@ -1,31 +1,39 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, tones, type Tone } from '../../config';
 import { AppText } from './AppText';
+import { InlineIcon } from './InlineIcon';
 import type { IconComponent } from './types';
+
+const TEXT_VARIANTS = {
+  small: 'pill',
+  medium: 'chip',
+  large: 'countdown',
+} as const;
 
 interface StatusPillProps {
   label: string;
   tone?: Tone;
   icon?: IconComponent;
-  size?: 'small' | 'large';
+  size?: keyof typeof TEXT_VARIANTS;
 }
 
 export function StatusPill({
   label,
   tone = 'neutral',
-  icon: Icon,
+  icon,
   size = 'small',
 }: StatusPillProps) {
   const { foreground, background } = tones[tone];
-  const isLarge = size === 'large';
   return (
     <View style={[styles.pill, styles[size], { backgroundColor: background }]}>
-      {Icon && <Icon size={isLarge ? 14 : 12} color={foreground} />}
-      <AppText
-        variant={isLarge ? 'chip' : 'pill'}
-        tone={tone}
-        style={styles.label}
-      >
+      {icon && (
+        <InlineIcon
+          icon={icon}
+          size={size === 'small' ? 12 : 14}
+          color={foreground}
+        />
+      )}
+      <AppText variant={TEXT_VARIANTS[size]} tone={tone} style={styles.label}>
         {label}
       </AppText>
     </View>
@@ -41,6 +49,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   small: { paddingHorizontal: spacing.sm, paddingVertical: 2 },
-  large: { paddingHorizontal: 10, paddingVertical: spacing.xs },
+  medium: { paddingHorizontal: 10, paddingVertical: spacing.xs },
+  large: { paddingHorizontal: 10, paddingVertical: 3 },
   label: { flexShrink: 1 },
 });

@@ -11,9 +11,13 @@ const TRACK_PADDING = 2;
 
 interface SwitchIndicatorProps {
   isOn: boolean;
+  isMuted?: boolean;
 }
 
-export function SwitchIndicator({ isOn }: SwitchIndicatorProps) {
+export function SwitchIndicator({
+  isOn,
+  isMuted = false,
+}: SwitchIndicatorProps) {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
       {
@@ -23,8 +27,9 @@ export function SwitchIndicator({ isOn }: SwitchIndicatorProps) {
       },
     ],
   }));
+  const onTrackStyle = isMuted ? styles.mutedTrack : styles.activeTrack;
   return (
-    <View style={[styles.track, isOn && styles.activeTrack]}>
+    <View style={[styles.track, isOn && onTrackStyle]}>
       <Animated.View style={[styles.thumb, thumbStyle]} />
     </View>
   );
@@ -38,6 +43,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.outline,
   },
   activeTrack: { backgroundColor: colors.accentFill },
+  mutedTrack: { backgroundColor: colors.fieldBorder },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,

@@ -4,7 +4,7 @@ import { SwitchIndicator } from './SwitchIndicator';
 
 interface SwitchRowProps extends Pick<
   IconRowProps,
-  'icon' | 'title' | 'subtitle'
+  'icon' | 'title' | 'subtitle' | 'isMuted'
 > {
   value: boolean;
   onValueChange: (value: boolean) => void;
@@ -24,7 +24,10 @@ export function SwitchRow({
       accessibilityHint={rowProps.subtitle}
       onPress={() => onValueChange(!value)}
     >
-      <IconRow {...rowProps} trailing={<SwitchIndicator isOn={value} />} />
+      <IconRow
+        {...rowProps}
+        trailing={<SwitchIndicator isOn={value} isMuted={rowProps.isMuted} />}
+      />
     </AppPressable>
   );
 }

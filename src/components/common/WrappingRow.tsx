@@ -6,16 +6,21 @@ const MIN_TEXT_WIDTH = 96;
 
 interface WrappingRowProps extends PropsWithChildren {
   trailing: ReactNode;
+  /** Moves `trailing` under the text before the text has to shrink. */
+  prefersFullTextWidth?: boolean;
 }
 
 /** Lines of text with `trailing` beside them, or under them when large text leaves no room. */
-export function WrappingRow({ trailing, children }: WrappingRowProps) {
+export function WrappingRow({
+  trailing,
+  prefersFullTextWidth = false,
+  children,
+}: WrappingRowProps) {
   const { fontScale } = useWindowDimensions();
+  const flexBasis = prefersFullTextWidth ? 'auto' : MIN_TEXT_WIDTH * fontScale;
   return (
     <View style={styles.row}>
-      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-        {children}
-      </View>
+      <View style={[styles.text, { flexBasis }]}>{children}</View>
       {trailing}
     </View>
   );

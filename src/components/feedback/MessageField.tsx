@@ -1,8 +1,10 @@
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { useRegionalSettings } from '../../hooks/data';
 import type { FeedbackCategory } from '../../types';
 import {
   countFeedbackCharacters,
+  formatNumber,
   getFeedbackMessageError,
   MAX_FEEDBACK_LENGTH,
 } from '../../utils';
@@ -16,12 +18,13 @@ const PLACEHOLDERS: Record<FeedbackCategory, string> = {
 
 /** The `message` field of the enclosing `FormProvider`. */
 export function MessageField() {
+  const { locale } = useRegionalSettings();
   const category = useWatch<{ category: FeedbackCategory }>({
     name: 'category',
   });
   const { field, fieldState } = useController<{ message: string }>({
     name: 'message',
-    rules: { validate: getFeedbackMessageError },
+    rules: { validate: message => getFeedbackMessageError(message, locale) },
   });
   const characterCount = countFeedbackCharacters(field.value);
 
@@ -36,7 +39,7 @@ export function MessageField() {
           tone={characterCount > MAX_FEEDBACK_LENGTH ? 'danger' : 'muted'}
           style={styles.counter}
         >
-          {characterCount} of {MAX_FEEDBACK_LENGTH}
+          {`${formatNumber(characterCount, locale)} of ${formatNumber(MAX_FEEDBACK_LENGTH, locale)}`}
         </AppText>
       }
       value={field.value}

@@ -1,24 +1,46 @@
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing } from '../../config';
-import { Skeleton } from '../common';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radii, sizes, spacing } from '../../config';
+import { Screen, ScreenHeader, Skeleton, SkeletonGroup } from '../common';
+import { useHeroHeight } from './useHeroHeight';
 
-export function ItemDetailSkeleton() {
+interface ItemDetailSkeletonProps {
+  onBack: () => void;
+}
+
+export function ItemDetailSkeleton({ onBack }: ItemDetailSkeletonProps) {
+  const insets = useSafeAreaInsets();
+  const heroHeight = useHeroHeight();
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Loading this item"
-      style={styles.blocks}
+    <Screen
+      isScrollable={false}
+      hasTopInset={false}
+      footer={
+        <View style={styles.footer}>
+          <Skeleton height={sizes.button} radius={radii.control} />
+          <Skeleton height={12} width="80%" />
+        </View>
+      }
     >
-      <Skeleton height={200} radius={radii.card} />
-      <Skeleton height={20} width="90%" />
-      <Skeleton height={20} width="55%" />
-      <Skeleton height={76} radius={radii.card} />
-      <Skeleton height={160} radius={radii.card} />
-    </View>
+      <View style={[styles.header, { top: insets.top }]}>
+        <ScreenHeader onBack={onBack} />
+      </View>
+      <SkeletonGroup label="Loading this item">
+        <Skeleton height={insets.top + heroHeight} radius={0} />
+        <View style={styles.content}>
+          <Skeleton height={20} width="90%" />
+          <Skeleton height={20} width="55%" />
+          <Skeleton height={100} radius={radii.card} />
+          <Skeleton height={64} radius={radii.control} />
+          <Skeleton height={216} radius={radii.card} />
+        </View>
+      </SkeletonGroup>
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  blocks: { gap: spacing.md },
+  header: { position: 'absolute', zIndex: 1, width: '100%' },
+  content: { gap: spacing.md, padding: spacing.gutter },
+  footer: { alignItems: 'center', gap: spacing.md },
 });

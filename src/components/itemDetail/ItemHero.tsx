@@ -3,6 +3,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../config';
+import { useSizeClass } from '../../hooks/common';
 import type { WatchItem } from '../../types';
 import { StatusPill } from '../common';
 import { ListingImage } from '../watchlist';
@@ -15,6 +16,7 @@ interface ItemHeroProps {
 
 export function ItemHero({ item, height }: ItemHeroProps) {
   const insets = useSafeAreaInsets();
+  const { isLargeText } = useSizeClass();
   const imageStyle = {
     height: insets.top + height,
     paddingTop: Math.max(insets.top, spacing.md),
@@ -28,7 +30,12 @@ export function ItemHero({ item, height }: ItemHeroProps) {
         variant="hero"
         style={imageStyle}
       />
-      <View style={styles.listingType}>
+      <View
+        style={[
+          styles.listingType,
+          isLargeText ? styles.underImage : styles.overImage,
+        ]}
+      >
         {item.listingType === 'fixed' ? (
           <StatusPill icon={Tag} label="Fixed price" />
         ) : (
@@ -44,13 +51,12 @@ export function ItemHero({ item, height }: ItemHeroProps) {
 
 const styles = StyleSheet.create({
   listingType: {
-    position: 'absolute',
-    start: spacing.gutter,
-    end: spacing.gutter,
-    bottom: spacing.md,
+    paddingHorizontal: spacing.gutter,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
+  overImage: { position: 'absolute', width: '100%', bottom: spacing.md },
+  underImage: { marginTop: spacing.md, marginBottom: -spacing.sm },
 });

@@ -1,23 +1,17 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { EmptyState, ErrorState } from '../common';
-import { ItemDetailSkeleton } from './ItemDetailSkeleton';
 
 interface ItemPlaceholderProps {
-  isLoading: boolean;
   isError: boolean;
   onRetry: () => void;
   onOpenWatchlist: () => void;
 }
 
 export function ItemPlaceholder({
-  isLoading,
   isError,
   onRetry,
   onOpenWatchlist,
 }: ItemPlaceholderProps) {
-  if (isLoading) {
-    return <ItemDetailSkeleton />;
-  }
   if (isError) {
     return <ErrorState title="Couldn’t load this item" onRetry={onRetry} />;
   }

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
   useAnimatedScrollHandler,
@@ -12,9 +12,9 @@ import { colors, sizes, spacing } from '../../config';
 import type { WatchItem } from '../../types';
 import { AppText, IconButton } from '../common';
 import { ItemHero } from './ItemHero';
+import { useHeroHeight } from './useHeroHeight';
 
 const TOP_BAR_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
-const HERO_HEIGHT_RATIO = 0.27;
 const FADE_DISTANCE = 48;
 
 interface ItemScrollViewProps extends PropsWithChildren {
@@ -29,7 +29,7 @@ export function ItemScrollView({
   children,
 }: ItemScrollViewProps) {
   const insets = useSafeAreaInsets();
-  const heroHeight = useWindowDimensions().height * HERO_HEIGHT_RATIO;
+  const heroHeight = useHeroHeight();
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => {
     scrollOffset.set(event.contentOffset.y);

@@ -24,7 +24,9 @@ function describeAlerts(
     return 'Off for this item';
   }
   if (item.listingType === 'fixed') {
-    return 'When the price meets your target';
+    return item.targetPrice === null
+      ? 'Set a target price to get an alert'
+      : 'When the price meets your target';
   }
   if ((item.offsetsMinutes ?? prefs?.offsetsMinutes)?.length === 0) {
     return 'No reminders before the end';

@@ -1,13 +1,14 @@
 import { useDateFormats } from '../../hooks/common';
 import type { WatchItem } from '../../types';
-import { getEndedTimeMs } from '../../utils';
+import { formatNumber, getEndedTimeMs } from '../../utils';
 import { Tile, TileRow } from '../common';
 
 interface ItemTilesProps {
   item: WatchItem;
+  locale: string;
 }
 
-export function ItemTiles({ item }: ItemTilesProps) {
+export function ItemTiles({ item, locale }: ItemTilesProps) {
   const { formatDayAndTime } = useDateFormats();
   const isActive = item.state === 'active';
   const scheduledEndTimeMs =
@@ -24,7 +25,7 @@ export function ItemTiles({ item }: ItemTilesProps) {
         value={formatDayAndTime(endTimeMs)}
       />
       {item.listingType !== 'fixed' && (
-        <Tile label="Bids" value={String(item.bidCount)} />
+        <Tile label="Bids" value={formatNumber(item.bidCount, locale)} />
       )}
     </TileRow>
   );

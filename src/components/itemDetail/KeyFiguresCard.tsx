@@ -15,7 +15,7 @@ interface KeyFiguresCardProps {
 
 function getPriceLabel(item: WatchItem): string {
   if (item.priceLastSeenAt !== null) {
-    return 'Last seen';
+    return 'Last seen price';
   }
   if (item.state !== 'active') {
     return 'Final price';
@@ -32,7 +32,7 @@ export function KeyFiguresCard({ item, locale }: KeyFiguresCardProps) {
 
   return (
     <Card isPadded style={styles.card}>
-      <View style={styles.row}>
+      <View style={styles.figures}>
         <KeyFigure
           label={getPriceLabel(item)}
           value={formatMoney(item.currentPrice, item.currency, locale)}
@@ -43,14 +43,12 @@ export function KeyFiguresCard({ item, locale }: KeyFiguresCardProps) {
         )}
         {!isActive && <KeyFigure label="Status" value="Ended" tone="muted" />}
       </View>
-      <View style={styles.row}>
+      <View style={styles.priceDetails}>
+        {isActive && <BidStatusPill bidStatus={item.bidStatus} />}
+        <TargetBadge item={item} locale={locale} />
         <AppText variant="caption" tone="muted">
           {describeShipping(item, locale)}
         </AppText>
-        <View style={styles.pills}>
-          {isActive && <BidStatusPill bidStatus={item.bidStatus} />}
-          <TargetBadge item={item} locale={locale} />
-        </View>
       </View>
       {item.priceLastSeenAt !== null && (
         <AppText variant="caption" tone="muted">
@@ -63,12 +61,18 @@ export function KeyFiguresCard({ item, locale }: KeyFiguresCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
-  row: {
+  // When the figures wrap, the price is the lower one, next to its details.
+  figures: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    flexWrap: 'wrap-reverse',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  pills: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  priceDetails: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+  },
 });

@@ -14,6 +14,7 @@ export function OpenListingBar({ onPress }: OpenListingBarProps) {
       <Button
         label="Open on marketplace"
         icon={ExternalLink}
+        isSingleLine
         onPress={onPress}
       />
       <AppText

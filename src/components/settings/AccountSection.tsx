@@ -28,7 +28,9 @@ export function AccountSection({
   return (
     <Section title="Account">
       <RowGroup>
-        {email !== undefined && <IconRow icon={Mail} title={email} />}
+        {email !== undefined && (
+          <IconRow icon={Mail} title={email} isTitleSingleLine />
+        )}
         <IconRow
           icon={LogOut}
           title="Sign out"

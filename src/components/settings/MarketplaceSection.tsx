@@ -15,7 +15,8 @@ import {
 interface MarketplaceSectionProps {
   link: MarketplaceLink;
   itemCount: number | undefined;
-  lastSyncText: string | undefined;
+  locale: string;
+  lastSyncText: string;
   isSyncing: boolean;
   unlink: ConfirmedAction;
   onSync: () => void;
@@ -25,6 +26,7 @@ interface MarketplaceSectionProps {
 export function MarketplaceSection({
   link,
   itemCount,
+  locale,
   lastSyncText,
   isSyncing,
   unlink,
@@ -33,15 +35,16 @@ export function MarketplaceSection({
 }: MarketplaceSectionProps) {
   const isActive = link.status === 'active';
   return (
-    <Section title="Linked account">
+    <Section title="eBay account">
       <RowGroup>
         <IconRow
           icon={Link}
           title={link.username}
+          isTitleSingleLine
           subtitle={
             itemCount === undefined
               ? undefined
-              : formatCount(itemCount, 'watched item')
+              : formatCount(itemCount, 'watched item', locale)
           }
           trailing={
             isActive ? (
@@ -55,8 +58,11 @@ export function MarketplaceSection({
           <IconRow
             icon={RefreshCw}
             title="Sync now"
-            subtitle={link.lastSyncError ?? undefined}
-            value={isSyncing ? undefined : lastSyncText}
+            subtitle={
+              link.lastSyncError === null
+                ? lastSyncText
+                : `${lastSyncText}. ${link.lastSyncError}`
+            }
             isLoading={isSyncing}
             onPress={onSync}
           />

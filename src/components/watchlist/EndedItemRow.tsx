@@ -1,7 +1,11 @@
 import type { RegionalSettings, WatchItem } from '../../types';
-import { formatMoney, formatTime, getEndedTimeMs } from '../../utils';
+import {
+  formatCount,
+  formatMoney,
+  formatTime,
+  getEndedTimeMs,
+} from '../../utils';
 import { AppPressable, AppText } from '../common';
-import { BidCountText } from './BidCountText';
 import { ListingCard } from './ListingCard';
 import { TargetBadge } from './TargetBadge';
 
@@ -17,25 +21,28 @@ export function EndedItemRow({
   onPress,
 }: EndedItemRowProps) {
   const { locale } = regionalSettings;
+  const bidsText =
+    item.listingType === 'fixed'
+      ? 'Fixed price'
+      : formatCount(item.bidCount, 'bid', locale);
+  const endTimeText = formatTime(getEndedTimeMs(item), regionalSettings);
   return (
     <AppPressable onPress={() => onPress(item.id)}>
       <ListingCard
         item={item}
         priceLine={
-          <>
-            <AppText variant="price" tone="accent">
-              {formatMoney(item.currentPrice, item.currency, locale)}{' '}
-              <AppText variant="caption" tone="muted">
-                {item.priceLastSeenAt === null ? 'final' : 'last seen'}
-              </AppText>
-            </AppText>
+          <AppText variant="price" tone="accent">
+            {formatMoney(item.currentPrice, item.currency, locale)}{' '}
             <AppText variant="caption" tone="muted">
-              {formatTime(getEndedTimeMs(item), regionalSettings)}
+              {item.priceLastSeenAt === null ? 'final' : 'last seen'}
             </AppText>
-          </>
+          </AppText>
         }
       >
-        <BidCountText item={item} />
+        <AppText
+          variant="caption"
+          tone="muted"
+        >{`${bidsText} · Ended\u00a0${endTimeText}`}</AppText>
         <TargetBadge item={item} locale={locale} />
       </ListingCard>
     </AppPressable>

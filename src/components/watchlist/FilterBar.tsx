@@ -3,12 +3,13 @@ import { spacing } from '../../config';
 import type { WatchlistFilter } from '../../utils';
 import { Chip, ChipGroup } from '../common';
 
-const FILTER_OPTIONS: { value: WatchlistFilter; label: string }[] = [
-  { value: 'all', label: 'All' },
-  { value: 'alerting', label: 'Alerting' },
-  { value: 'endingSoon', label: 'Ending <1h' },
-  { value: 'fixedPrice', label: 'Fixed price' },
-];
+export const FILTER_LABELS: Record<WatchlistFilter, string> = {
+  all: 'All',
+  alerting: 'Alerting',
+  endingSoon: 'Ending <1h',
+  fixedPrice: 'Fixed price',
+};
+const FILTERS = Object.keys(FILTER_LABELS) as WatchlistFilter[];
 
 interface FilterBarProps {
   filter: WatchlistFilter;
@@ -26,11 +27,11 @@ export function FilterBar({ filter, onFilterChange }: FilterBarProps) {
       contentContainerStyle={styles.content}
     >
       <ChipGroup role="radiogroup" label="Filter">
-        {FILTER_OPTIONS.map(({ value, label }) => (
+        {FILTERS.map(value => (
           <Chip
             key={value}
             role="radio"
-            label={label}
+            label={FILTER_LABELS[value]}
             isSelected={value === filter}
             onPress={() => onFilterChange(value)}
           />

@@ -1,11 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../config';
 import type { WatchItem } from '../../types';
-import { AppText, Card } from '../common';
+import { Card } from '../common';
 import { ListingImage } from './ListingImage';
-
-const COMPACT_WINDOW_WIDTH = 360;
+import { ListingName } from './ListingName';
+import { useThumbnailSize } from './useThumbnailSize';
 
 interface ListingCardProps extends PropsWithChildren {
   item: WatchItem;
@@ -23,27 +23,18 @@ export function ListingCard({
   isSelected = false,
   children,
 }: ListingCardProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < COMPACT_WINDOW_WIDTH;
-  const titleLineCount = Math.max(2, Math.round(2 * fontScale));
+  const thumbnailSize = useThumbnailSize();
 
   return (
     <Card style={[styles.card, isSelected && styles.selected]}>
       <ListingImage
         urls={[item.imageUrl]}
         variant="thumbnail"
-        style={[styles.image, isCompact && styles.compactImage]}
+        style={[styles.image, thumbnailSize]}
       />
       <View style={styles.content}>
         <View style={hasCornerButton && styles.besideCornerButton}>
-          <AppText variant="rowTitle" numberOfLines={titleLineCount}>
-            {item.title}
-          </AppText>
-          {item.variation !== '' && (
-            <AppText variant="caption" tone="muted" numberOfLines={1}>
-              {item.variation}
-            </AppText>
-          )}
+          <ListingName item={item} />
         </View>
         <View style={[styles.line, styles.priceLine]}>{priceLine}</View>
         <View style={styles.line}>{children}</View>
@@ -55,13 +46,8 @@ export function ListingCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
   selected: { borderColor: colors.accent },
-  image: {
-    width: 84,
-    height: 90,
-    borderRadius: radii.control,
-  },
-  compactImage: { width: 60 },
-  content: { flex: 1, justifyContent: 'space-between', gap: 3 },
+  image: { borderRadius: radii.control },
+  content: { flex: 1, justifyContent: 'space-between', gap: 5 },
   besideCornerButton: {
     minHeight: 36,
     paddingEnd: 36,

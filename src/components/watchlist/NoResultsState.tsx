@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import Tag from 'lucide-react-native/icons/tag';
 import type { WatchlistCriteria } from '../../utils';
 import { EmptyState } from '../common';
+import { FILTER_LABELS } from './FilterBar';
 
 const EMPTY_FILTER_CONTENT = {
   alerting: {
@@ -32,9 +33,10 @@ export function NoResultsState({
   query,
   onShowAll,
 }: NoResultsStateProps) {
+  const searchText = query.trim();
   const action = { label: 'Show all items', onPress: onShowAll };
 
-  if (filter !== 'all' && query.trim() === '') {
+  if (filter !== 'all' && searchText === '') {
     return <EmptyState {...EMPTY_FILTER_CONTENT[filter]} action={action} />;
   }
   return (
@@ -43,8 +45,8 @@ export function NoResultsState({
       title="No matches"
       message={
         filter === 'all'
-          ? 'Check the spelling, or try fewer words.'
-          : 'Try fewer words, or another filter.'
+          ? `Nothing on your watchlist matches “${searchText}”. Check the spelling, or try fewer words.`
+          : `Nothing under “${FILTER_LABELS[filter]}” matches “${searchText}”. Try fewer words, or another filter.`
       }
       action={action}
     />

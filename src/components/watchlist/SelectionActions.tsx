@@ -19,6 +19,7 @@ export function SelectionActions({
         variant="outline"
         label="Alerts off"
         icon={BellOff}
+        isSingleLine
         isDisabled={isDisabled}
         onPress={() => onSetAlerts(false)}
         style={styles.button}
@@ -26,6 +27,7 @@ export function SelectionActions({
       <Button
         label="Alerts on"
         icon={Bell}
+        isSingleLine
         isDisabled={isDisabled}
         onPress={() => onSetAlerts(true)}
         style={styles.button}

@@ -28,7 +28,7 @@ export function SelectionHeader({
         }
       >
         <AppText role="heading" aria-live="polite" variant="heading">
-          {`${selectedCount} selected`}
+          {selectedCount === 0 ? 'Select items' : `${selectedCount} selected`}
         </AppText>
       </WrappingRow>
     </View>

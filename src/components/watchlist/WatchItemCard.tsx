@@ -3,9 +3,8 @@ import Tag from 'lucide-react-native/icons/tag';
 import { View } from 'react-native';
 import { colors } from '../../config';
 import type { WatchItem } from '../../types';
-import { formatMoney } from '../../utils';
-import { AppText, StatusPill } from '../common';
-import { BidCountText } from './BidCountText';
+import { formatCount, formatMoney } from '../../utils';
+import { AppText, InlineIcon, StatusPill } from '../common';
 import { BidStatusPill } from './BidStatusPill';
 import { CountdownPill } from './CountdownPill';
 import { ListingCard } from './ListingCard';
@@ -39,7 +38,7 @@ export function WatchItemCard({
           </AppText>
           {item.endTime === null ? (
             <StatusPill
-              size="large"
+              size="medium"
               tone="muted"
               icon={Tag}
               label="Fixed price"
@@ -52,14 +51,19 @@ export function WatchItemCard({
     >
       {item.pinned && (
         <View collapsable={false} role="img" aria-label="Pinned">
-          <Pin
+          <InlineIcon
+            icon={Pin}
             size={12}
             color={colors.secondaryText}
             fill={colors.secondaryText}
           />
         </View>
       )}
-      <BidCountText item={item} />
+      {item.listingType !== 'fixed' && (
+        <AppText variant="caption" tone="muted">
+          {formatCount(item.bidCount, 'bid', locale)}
+        </AppText>
+      )}
       <BidStatusPill bidStatus={item.bidStatus} />
       <TargetBadge item={item} locale={locale} />
     </ListingCard>

@@ -16,15 +16,11 @@ export function WatchlistHeader({
   onSearchPress,
   onRecentlyEndedPress,
 }: WatchlistHeaderProps) {
-  const { formatTimeInSentence } = useDateFormats();
+  const { formatLastSync } = useDateFormats();
   return (
     <ScreenHeader
       title="Watchlist"
-      subtitle={
-        lastSyncAt === null
-          ? 'Not synced yet'
-          : `Last synced ${formatTimeInSentence(Date.parse(lastSyncAt))}`
-      }
+      subtitle={formatLastSync(lastSyncAt)}
       actions={
         <>
           {canSearch && (

@@ -1,5 +1,4 @@
 export { AlertBell } from './AlertBell';
-export { BidCountText } from './BidCountText';
 export { BidStatusPill } from './BidStatusPill';
 export { CountdownPill } from './CountdownPill';
 export { EmptyWatchlistState } from './EmptyWatchlistState';
@@ -7,6 +6,8 @@ export { EndedItemRow } from './EndedItemRow';
 export { FilterBar } from './FilterBar';
 export { ListingCard } from './ListingCard';
 export { ListingImage } from './ListingImage';
+export { ListingName } from './ListingName';
+export { ListingsSkeleton } from './ListingsSkeleton';
 export { NoResultsState } from './NoResultsState';
 export { SearchBar } from './SearchBar';
 export { SelectionActions } from './SelectionActions';

@@ -26,6 +26,10 @@ export function useDateFormats() {
         formatDayAndTime(timeMs, currentTimeMs, settings),
       formatTimeInSentence: (timeMs: number) =>
         formatTimeInSentence(timeMs, currentTimeMs, settings),
+      formatLastSync: (lastSyncAt: string | null) =>
+        lastSyncAt === null
+          ? 'Not synced yet'
+          : `Last synced ${formatTimeInSentence(Date.parse(lastSyncAt), currentTimeMs, settings)}`,
     }),
     [currentTimeMs, settings],
   );

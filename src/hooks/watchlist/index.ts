@@ -1,6 +1,7 @@
 export { useAlertToggles } from './useAlertToggles';
 export { useCountdown } from './useCountdown';
 export { useHardwareBack } from './useHardwareBack';
+export { useItemsById } from './useItemsById';
 export { useItemSelection } from './useItemSelection';
 export { useOpenItem } from './useOpenItem';
 export { useOpenListing } from './useOpenListing';

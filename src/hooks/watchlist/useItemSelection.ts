@@ -37,6 +37,11 @@ export function useItemSelection(visibleItems: WatchItem[]) {
 
   const endSelection = useCallback(() => setSelectedIds(null), []);
 
+  function startEmptySelection() {
+    Keyboard.dismiss();
+    setSelectedIds(new Set());
+  }
+
   function toggleAllItems() {
     setSelectedIds(
       new Set(areAllSelected ? [] : visibleItems.map(item => item.id)),
@@ -49,6 +54,7 @@ export function useItemSelection(visibleItems: WatchItem[]) {
     selectedItems,
     areAllSelected,
     startSelection,
+    startEmptySelection,
     toggleItem,
     toggleAllItems,
     endSelection,

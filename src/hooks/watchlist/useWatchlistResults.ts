@@ -5,6 +5,7 @@ import {
   countItemsEndingSoon,
   type WatchlistFilter,
 } from '../../utils';
+import { useDateFormats } from '../common';
 import { useClockSelector } from '../data';
 
 const NO_ITEMS: WatchItem[] = [];
@@ -14,13 +15,20 @@ export function useWatchlistResults(items: WatchItem[] = NO_ITEMS) {
   const [filter, setFilter] = useState<WatchlistFilter>('all');
   const [query, setQuery] = useState('');
   const [isSearching, setIsSearching] = useState(false);
+  const { formatDay } = useDateFormats();
   const endingSoonCount = useClockSelector(currentTimeMs =>
     countItemsEndingSoon(items, currentTimeMs),
   );
 
   const sections = useMemo(
-    () => buildWatchlistSections(items, endingSoonCount, { filter, query }),
-    [items, endingSoonCount, filter, query],
+    () =>
+      buildWatchlistSections(
+        items,
+        endingSoonCount,
+        { filter, query },
+        formatDay,
+      ),
+    [items, endingSoonCount, filter, query, formatDay],
   );
 
   const closeSearch = useCallback(() => {

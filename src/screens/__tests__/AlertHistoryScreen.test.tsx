@@ -11,11 +11,13 @@ import type { ScheduledAlert } from '../../types';
 import { getRowQueries } from './watchlistHelpers';
 
 const ITEM = createWatchItem({ title: 'Chrome Rookie' });
+const ENDED_ITEM = createWatchItem({ title: 'Prizm Auto', state: 'ended' });
 
 async function renderAlertHistory(alerts: Partial<ScheduledAlert>[]) {
   await renderApp({
     data: {
       items: [ITEM],
+      endedItems: [ENDED_ITEM],
       alerts: alerts.map(alert =>
         createAlert({
           title: 'Alert A',
@@ -40,7 +42,23 @@ describe('the alert history', () => {
   ] as const)('shows "%s" for %j', async (text, alert) => {
     await renderAlertHistory([alert]);
 
-    expect(getRowQueries('Alert A').getByText(text)).toBeOnTheScreen();
+    expect(getRowQueries(ITEM.title).getByText(text)).toBeOnTheScreen();
+  });
+
+  it.each([ITEM, ENDED_ITEM])(
+    'shows the name of an $state item in place of the body',
+    async ({ id, title }) => {
+      await renderAlertHistory([{ watchItemId: id, body: 'Body A' }]);
+
+      expect(getRowQueries(title).getByText('Alert A')).toBeOnTheScreen();
+      expect(screen.queryByText('Body A')).toBeNull();
+    },
+  );
+
+  it('shows the body for an unknown item', async () => {
+    await renderAlertHistory([{ watchItemId: 'removed-item', body: 'Body A' }]);
+
+    expect(getRowQueries('Alert A').getByText('Body A')).toBeOnTheScreen();
   });
 
   it('groups alerts by local day', async () => {

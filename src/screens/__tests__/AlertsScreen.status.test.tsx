@@ -48,6 +48,13 @@ describe('the alert status', () => {
     expect(screen.getByText(/^Alerts are/)).toHaveTextContent('Alerts are on');
   });
 
+  it('follows the warning about exact alarms', async () => {
+    await renderAlertsTab({}, createPermissionOptions('granted', false));
+
+    const [firstTitle] = screen.getAllByText(/^Alerts (are|may)/);
+    expect(firstTitle).toHaveTextContent('Alerts may arrive late');
+  });
+
   it('sends a test alert', async () => {
     const { adapters } = await renderAlertsTab();
 

@@ -59,12 +59,12 @@ describe('message', () => {
 
     await enterText('Message', 'Nice 🏀');
 
-    expect(screen.getByText('6 of 2000')).toBeVisible();
+    expect(screen.getByText('6 of 2,000')).toBeVisible();
   });
 
   test.each([
     [9, 'Write at least 10 characters.'],
-    [2001, 'Shorten your message to 2000 characters.'],
+    [2001, 'Shorten your message to 2,000 characters.'],
   ])(
     'of %i characters is rejected without a request',
     async (characterCount, expectedError) => {

@@ -197,10 +197,20 @@ describe('the switches of an item', () => {
 
     await pressControl('switch', 'Pin to lock screen');
 
-    expect(screen.getByText(/Limit reached/)).toBeOnTheScreen();
+    expect(screen.getByText('Limit reached')).toBeOnTheScreen();
+    expect(screen.getByText(/^Unpin another item/)).toBeOnTheScreen();
     expect(
       screen.getByRole('switch', { name: 'Pin to lock screen' }),
     ).not.toBeChecked();
+  });
+
+  it.each([
+    ['Set a target price to get an alert', {}],
+    ['When the price meets your target', TARGET],
+  ])('say "%s" for a fixed-price item with %j', async (text, target) => {
+    await renderItemDetail({ listingType: 'fixed', endTime: null, ...target });
+
+    expect(screen.getByText(text)).toBeOnTheScreen();
   });
 
   it('say when a pin appears', async () => {

@@ -41,7 +41,7 @@ describe('recently ended items', () => {
 
   it.each([
     ['$412.00 final', {}],
-    ['6:30 PM', {}],
+    ['3 bids · Ended 6:30 PM', {}],
     ['$412.00 last seen', { priceLastSeenAt: '2027-01-11T00:20:00Z' }],
     ['$38 under target', { targetPrice: '450.00', targetCurrency: 'USD' }],
   ])('show "%s" for %j', async (text, item) => {

@@ -71,7 +71,7 @@ describe('Sync now', () => {
 
     await pressButton(/Sync now/);
 
-    expect(screen.getByText('7:00 PM')).toBeVisible();
+    expect(screen.getByText('Last synced 7:00 PM')).toBeVisible();
   });
 
   test('is busy during the request', async () => {

@@ -2,9 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   createAccount,
+  createAlertPrefs,
   createMarketplaceLink,
   createPermissionOptions,
   getPermissionCalls,
+  openTab,
   pressButton,
   pressControl,
   renderApp,
@@ -60,6 +62,15 @@ describe('after alerts were toggled', () => {
     await pressControl('switch', BELL_NAME);
 
     expect(screen.getByText('Alerts off for this item')).toBeOnTheScreen();
+  });
+
+  it('hides the toast when another tab opens', async () => {
+    await renderWatchlist([{ title: 'Card A' }]);
+    await pressControl('switch', BELL_NAME);
+
+    await openTab('Settings');
+
+    expect(screen.queryByText('Alerts off for this item')).toBeNull();
   });
 
   it('restores the setting with Undo', async () => {
@@ -128,6 +139,14 @@ describe('the permission request', () => {
     },
   );
 
+  it('leaves a banner after "Not now"', async () => {
+    await renderApp(createPermissionOptions('undetermined'));
+
+    await pressButton('Not now');
+
+    expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+  });
+
   it('closes without a request on "Not now"', async () => {
     const app = await renderApp(createPermissionOptions('undetermined'));
 
@@ -168,3 +187,32 @@ describe.each([
     });
   },
 );
+
+describe('with "Allow alerts" off', () => {
+  const createData = () => ({ prefs: createAlertPrefs({ enabled: false }) });
+
+  it.each([
+    ['Alerts are off', 'granted'],
+    ['Notifications are blocked', 'denied'],
+  ] as const)(
+    'shows only the banner "%s" with notifications %s',
+    async (bannerTitle, notifications) => {
+      await renderApp({
+        ...createPermissionOptions(notifications, false),
+        data: createData(),
+      });
+
+      expect(
+        screen.getByText(/are off|are blocked|arrive late/),
+      ).toHaveTextContent(bannerTitle);
+    },
+  );
+
+  it('enables alerts with "Turn on"', async () => {
+    const { server } = await renderApp({ data: createData() });
+
+    await pressButton('Turn on');
+
+    expect(server.data.prefs.enabled).toBe(true);
+  });
+});

@@ -86,13 +86,20 @@ describe('searching the watchlist', () => {
     expect(getTitles()).toEqual(['2020 Chrome Box']);
   });
 
-  it('says when nothing matches', async () => {
-    await renderWatchlist(ITEMS);
+  it.each([
+    ['All', /^Nothing on your watchlist matches “hockey”/],
+    ['Alerting', /^Nothing under “Alerting” matches “hockey”/],
+  ])(
+    'names the query that matches nothing in "%s"',
+    async (filterLabel, expectedText) => {
+      await renderWatchlist(ITEMS);
+      await pressControl('radio', filterLabel);
 
-    await searchTitles('hockey');
+      await searchTitles('hockey');
 
-    expect(screen.getByText('No matches')).toBeOnTheScreen();
-  });
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 
   it.each(['Cancel', 'Clear search', 'Show all items'])(
     'lists every item again after "%s"',

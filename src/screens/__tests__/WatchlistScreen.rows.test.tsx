@@ -35,15 +35,26 @@ describe('a watchlist row', () => {
     ]);
 
     expect(
-      getListTexts(/^(Card .|Ending within the hour|Later|No end time)$/),
+      getListTexts(/^(Card .|Ending within the hour|Later today|No end time)$/),
     ).toEqual([
       'Ending within the hour',
       'Card A',
-      'Later',
+      'Later today',
       'Card B',
       'No end time',
       'Card C',
     ]);
+  });
+
+  it('moves from "Tomorrow" to "Later today" at midnight', async () => {
+    await renderWatchlist([{ endTime: getTimeFromStart({ hours: 12 }) }]);
+    jest.setSystemTime(Date.parse('2027-01-10T23:59:58-06:00'));
+    await advanceTime(1000);
+    expect(screen.getByText('Tomorrow')).toBeOnTheScreen();
+
+    await advanceTime(2000);
+
+    expect(screen.getByText('Later today')).toBeOnTheScreen();
   });
 
   it('counts down every second', async () => {
@@ -69,6 +80,7 @@ describe('a watchlist row', () => {
   });
 
   it.each([
+    ['1,204 bids', { bidCount: 1204 }],
     ['Winning', { bidStatus: 'winning' }],
     ['Outbid', { bidStatus: 'outbid' }],
     [

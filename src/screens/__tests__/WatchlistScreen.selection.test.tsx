@@ -32,6 +32,14 @@ describe('selecting items', () => {
     expect(getRow('Prizm Rookie')).not.toBeChecked();
   });
 
+  it('starts empty with "Select"', async () => {
+    await renderWatchlist(ITEMS);
+
+    await pressButton('Select');
+
+    expect(screen.getByText('Select items')).toBeOnTheScreen();
+  });
+
   it('starts with the accessibility action', async () => {
     await renderWatchlist(ITEMS);
 
@@ -67,7 +75,7 @@ describe('selecting items', () => {
 
     await pressButton('Deselect all');
 
-    expect(screen.getByText('0 selected')).toBeOnTheScreen();
+    expect(screen.getByText('Select items')).toBeOnTheScreen();
   });
 
   it('excludes rows that a filter hides', async () => {
@@ -80,11 +88,11 @@ describe('selecting items', () => {
     expect(screen.getByText('2 selected')).toBeOnTheScreen();
   });
 
-  it('ends with the close button', async () => {
+  it.each(['Cancel selection', 'Done'])('ends with "%s"', async buttonName => {
     await renderWatchlist(ITEMS);
     await longPressRow('Chrome Auto');
 
-    await pressButton('Cancel selection');
+    await pressButton(buttonName);
 
     expect(screen.queryByText(/selected$/)).toBeNull();
   });

@@ -6,7 +6,7 @@ describe('getFeedbackMessageError', () => {
     ['2000 emoji', '🏀'.repeat(2000)],
     ['2000 letters and a trailing line break', `${'a'.repeat(2000)}\n`],
   ])('accepts %s', (_description, message) => {
-    expect(getFeedbackMessageError(message)).toBeUndefined();
+    expect(getFeedbackMessageError(message, 'en-US')).toBeUndefined();
   });
 
   test.each([
@@ -15,10 +15,10 @@ describe('getFeedbackMessageError', () => {
     [
       '2001 letters',
       'a'.repeat(2001),
-      'Shorten your message to 2000 characters.',
+      'Shorten your message to 2,000 characters.',
     ],
   ])('rejects %s', (_description, message, expectedError) => {
-    expect(getFeedbackMessageError(message)).toBe(expectedError);
+    expect(getFeedbackMessageError(message, 'en-US')).toBe(expectedError);
   });
 });
 

@@ -1,3 +1,5 @@
+import { formatDay } from '../dates';
+import { MINUTE_MS } from '../durations';
 import {
   buildWatchlistSections,
   countItemsEndingSoon,
@@ -7,6 +9,7 @@ function createItem(title, endTime, listingType, alertsEnabled) {
   return { title, variation: '', endTime, listingType, alertsEnabled };
 }
 
+const NO_CRITERIA = { filter: 'all', query: '' };
 const ITEMS = [
   createItem('Chrome', '2027-01-11T02:00:00Z', 'auction', true),
   createItem('Sticker', '2027-01-11T02:30:00Z', 'auction', false),
@@ -14,11 +17,19 @@ const ITEMS = [
   createItem('Chrome box', null, 'fixed', false),
 ];
 
+const SUNDAY_EVENING_MS = Date.parse('2027-01-10T19:45:00-06:00');
+
+function formatDayInChicago(timeMs) {
+  return formatDay(timeMs, SUNDAY_EVENING_MS, {
+    locale: 'en-US',
+    timeZone: 'America/Chicago',
+  });
+}
+
 function listSectionTitles(criteria) {
-  return buildWatchlistSections(ITEMS, 2, criteria).map(({ label, items }) => [
-    label,
-    ...items.map(item => item.title),
-  ]);
+  return buildWatchlistSections(ITEMS, 2, criteria, formatDayInChicago).map(
+    ({ label, items }) => [label, ...items.map(item => item.title)],
+  );
 }
 
 describe('countItemsEndingSoon', () => {
@@ -44,7 +55,7 @@ describe('buildWatchlistSections', () => {
       'all',
       [
         ['Ending within the hour', 'Chrome', 'Sticker'],
-        ['Later', 'Prizm'],
+        ['Later today', 'Prizm'],
         ['No end time', 'Chrome box'],
       ],
     ],
@@ -52,13 +63,48 @@ describe('buildWatchlistSections', () => {
       'alerting',
       [
         ['Ending within the hour', 'Chrome'],
-        ['Later', 'Prizm'],
+        ['Later today', 'Prizm'],
       ],
     ],
     ['endingSoon', [['Ending within the hour', 'Chrome', 'Sticker']]],
     ['fixedPrice', [['No end time', 'Chrome box']]],
   ])('builds the sections of the filter %s', (filter, expected) => {
     expect(listSectionTitles({ filter, query: '' })).toEqual(expected);
+  });
+
+  it.each([
+    ['2027-01-10T23:59:59-06:00', 'Later today'],
+    ['2027-01-11T00:00:00-06:00', 'Tomorrow'],
+    ['2027-01-12T00:00:00-06:00', 'Tuesday'],
+    ['2027-01-17T20:00:00-06:00', 'Jan 17'],
+  ])('labels the end time %s as "%s"', (endTime, label) => {
+    const items = [createItem('Chrome', endTime)];
+
+    expect(
+      buildWatchlistSections(items, 0, NO_CRITERIA, formatDayInChicago),
+    ).toEqual([{ label, items }]);
+  });
+
+  it('splits 4,000 items by day without formatting each end time', () => {
+    const items = Array.from({ length: 4000 }, (_, index) =>
+      createItem(
+        'Chrome',
+        new Date(SUNDAY_EVENING_MS + index * MINUTE_MS).toISOString(),
+      ),
+    );
+    const formatDaySpy = jest.fn(formatDayInChicago);
+
+    const sections = buildWatchlistSections(
+      items,
+      60,
+      NO_CRITERIA,
+      formatDaySpy,
+    );
+
+    expect(sections.map(section => section.items.length)).toEqual([
+      60, 195, 1440, 1440, 865,
+    ]);
+    expect(formatDaySpy.mock.calls.length).toBeLessThan(70);
   });
 
   it('combines the query with the filter', () => {
